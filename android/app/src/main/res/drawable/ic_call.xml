@@ -1,0 +1,9 @@
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+    android:width="24dp"
+    android:height="24dp"
+    android:viewportWidth="24"
+    android:viewportHeight="24">
+    <path
+        android:fillColor="#FFFFFF"
+        android:pathData="M5,6h8a3,3 0,0 1,3 3v6a3,3 0,0 1,-3 3h-8a3,3 0,0 1,-3 -3v-6a3,3 0,0 1,3 -3zM17,10.5l5,-3.5v10l-5,-3.5z" />
+</vector>
