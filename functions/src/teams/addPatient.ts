@@ -1,0 +1,42 @@
+import {seatRefusal, type Seat, type Team} from '@rallykin/core';
+import {readAccount} from '../accounts/readAccount';
+import {callable, refuse, refuseIf} from '../callable';
+import {emptyConversation} from '../conversations/records';
+import {change, inTransaction, readOne, teams} from '../database';
+import {issueInvite} from './invites';
+import {seatMember} from './membership';
+import {readOwnRoster} from './roster';
+
+const patientSeat: Seat = {role: 'patient', discipline: null};
+
+export const addPatient = callable('addPatient', ({teamId, ...details}, {uid}) =>
+  inTransaction(async tx => {
+    const account = await readAccount(tx, uid);
+    const {discipline} = account.profile ?? refuse('notTherapist');
+
+    // The team exists already when the first reply never reached the phone.
+    if (await readOne(tx, teams.doc(teamId))) {
+      const {roster} = await readOwnRoster(tx, teamId, uid);
+      refuseIf(seatRefusal(roster, patientSeat));
+      const replacement = await issueInvite(tx, teamId, uid, patientSeat);
+      change(tx, teams.doc(teamId), details);
+      return replacement;
+    }
+
+    const invite = await issueInvite(tx, teamId, uid, patientSeat);
+    const team: Team = {
+      v: 1,
+      id: teamId,
+      ...details,
+      patientUserId: null,
+      patientJoinedAt: null,
+      status: 'active',
+      memberIds: [],
+      createdBy: uid,
+      createdAt: Date.now(),
+    };
+    const group = emptyConversation(teamId, teamId);
+    seatMember(tx, {team, group}, account, {role: 'therapist', discipline});
+    return invite;
+  }),
+);
