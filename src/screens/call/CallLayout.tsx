@@ -1,0 +1,52 @@
+import type {ReactNode} from 'react';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {ScreenFrame} from '../../components';
+import {space, type ColorName} from '../../theme';
+
+export function useIsLandscape() {
+  const {width, height} = useWindowDimensions();
+  return width > height;
+}
+
+interface Props {
+  ground?: ColorName;
+  header: ReactNode;
+  stage: ReactNode;
+  /** The controls. */
+  children: ReactNode;
+}
+
+/** Upright, the controls are under the pictures. On its side, the pictures get the whole height. */
+export function CallLayout({ground = 'page', header, stage, children}: Props) {
+  return useIsLandscape() ? (
+    <ScreenFrame ground={ground} headerGround={ground}>
+      <View style={styles.sideBySide}>
+        <View style={styles.wideStage}>{stage}</View>
+        <View style={styles.side}>
+          {header}
+          <ScrollView contentContainerStyle={styles.controls}>{children}</ScrollView>
+        </View>
+      </View>
+    </ScreenFrame>
+  ) : (
+    <ScreenFrame ground={ground} headerGround={ground} header={header}>
+      <ScrollView contentContainerStyle={styles.controls} alwaysBounceVertical={false}>
+        {stage}
+        {children}
+      </ScrollView>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  sideBySide: {flex: 1, flexDirection: 'row'},
+  wideStage: {flex: 1, padding: space.s, paddingRight: 0},
+  side: {width: 344, maxWidth: '55%'},
+  controls: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    gap: space.s,
+    padding: space.m,
+    paddingTop: 0,
+  },
+});

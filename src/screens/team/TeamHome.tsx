@@ -1,0 +1,26 @@
+import {Card, Heading, Loaded, Screen} from '../../components';
+import {useCurrentTeam, useRoster} from '../../context/Team';
+import {CallButton, teamCall} from '../call/CallButton';
+import {OpenCallCards} from '../call/OpenCallCards';
+import {HomeBar} from './HomeBar';
+import {TeamCards} from './TeamCards';
+
+export function TeamHome() {
+  const teamId = useCurrentTeam().teamId!;
+  return (
+    <Screen header={<HomeBar />} ground="brand">
+      <OpenCallCards />
+      <Loaded data={useRoster(teamId)}>
+        {roster => (
+          <>
+            <Card>
+              <Heading centred>The team round {roster.team.patientName}</Heading>
+              <CallButton target={teamCall(roster.team)} label="Call the team" />
+            </Card>
+            <TeamCards roster={roster} />
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,187 @@
+import {v4 as uuid} from 'uuid';
+import {cleanUp, Store, type Stop} from '@rallykin/core';
+import type {CallAdapter, CallTransport} from '../../types/call';
+import {askServer} from '../backend/askServer';
+import {network, requireNetwork} from '../backend/network';
+import {PATIENCE_MS, PlainProblem, sentenceFor, UNREACHABLE, wasDenied} from '../backend/problems';
+import {CallHardware} from './CallHardware';
+import {liveCallScene, turnDown, unawaited, warmWriteStream, type CallScene} from './callRecords';
+import {CallRoom} from './CallRoom';
+import type {Caller, CallTarget} from './Caller';
+import {FirestoreChannel} from './FirestoreChannel';
+
+interface Progress {
+  callId: string | null;
+  joined: boolean;
+  /** Why joining failed, until Retry. */
+  problem: string | null;
+  outcome: 'left' | 'ended' | 'movedToAnotherPhone' | null;
+}
+
+/** One person's stay in one call, from pressing Call or Answer to leaving. */
+export class CallVisit extends Store<Progress> {
+  readonly transport: CallTransport;
+  readonly hardware: CallHardware;
+  readonly room: CallRoom;
+  private readonly stops: Stop[];
+  private channel?: FirestoreChannel;
+  /** Undoes the current try at connecting. */
+  private attempt?: Stop[];
+  private hasEntered = false;
+
+  /** `liveCallId` is the call being answered. Without one, the server starts or finds the call. */
+  constructor(
+    readonly target: CallTarget,
+    liveCallId: string | null,
+    private readonly me: Caller,
+    adapter: CallAdapter,
+  ) {
+    super({callId: liveCallId, joined: false, problem: null, outcome: null});
+    this.transport = adapter.createTransport(this.openChannel);
+    this.hardware = new CallHardware(this.transport, 'call');
+    this.room = new CallRoom(me, this.transport);
+
+    // "Ringing" turns into "no answer" with nothing but time.
+    const clock = setInterval(this.room.review, 1000);
+    let {moves} = network.get();
+    this.stops = [
+      () => clearInterval(clock),
+      this.transport.media.subscribe(this.room.review),
+      me.pins.subscribe(this.room.review),
+      network.subscribe(() => {
+        if (network.get().moves !== moves) {
+          moves = network.get().moves;
+          this.transport.networkChanged();
+        }
+      }),
+    ];
+
+    if (liveCallId || !network.get().online) {
+      this.connect(liveCallId);
+    } else {
+      this.startOnceDevicesAreReady();
+    }
+  }
+
+  join = () => {
+    const {callId} = this.get();
+    if (callId && this.channel) {
+      this.transport.join(callId).catch(this.fail);
+      this.channel.report('joined');
+    }
+    this.update({joined: true});
+  };
+
+  /** Enters afresh: after a failure, or to mend links that will not come back. */
+  retry = () => this.connect(this.get().callId);
+
+  leave = () => this.finish('left');
+
+  // Nobody is rung while the caller is still in the permission screens.
+  private startOnceDevicesAreReady() {
+    const {access} = this.hardware;
+    const stop = access.subscribe(() => {
+      if (access.get().step === 'ready') {
+        stop();
+        this.connect(null);
+      }
+    });
+    this.stops.push(stop);
+  }
+
+  private async connect(knownCallId: string | null) {
+    this.dropAttempt();
+    const attempt: Stop[] = (this.attempt = []);
+    this.update({problem: null});
+    try {
+      requireNetwork();
+      const callId = knownCallId ?? (await this.startCall());
+      if (this.attempt !== attempt) {
+        return;
+      }
+      this.update({callId});
+      const patience = setTimeout(
+        () => this.hasEntered || this.fail(new PlainProblem(UNREACHABLE)),
+        PATIENCE_MS,
+      );
+      attempt.push(
+        () => clearTimeout(patience),
+        liveCallScene(callId, this.target.teamId).follow(this.followScene, this.fail),
+      );
+      await (this.get().joined ? this.transport.join(callId) : this.transport.prepare(callId));
+    } catch (error) {
+      if (this.attempt === attempt) {
+        this.fail(error);
+      }
+    }
+  }
+
+  private async startCall() {
+    warmWriteStream(this.me.userId);
+    unawaited(this.me.relay.iceSettings());
+    const {callId} = await askServer('startCall', {conversationId: this.target.conversationId});
+    if (this.get().outcome) {
+      // They hung up while the server was starting it.
+      unawaited(askServer('leaveCall', {callId, instance: uuid()}));
+    }
+    return callId;
+  }
+
+  private openChannel = (callId: string) => {
+    const channel: FirestoreChannel = new FirestoreChannel(callId, this.target.teamId, this.me, {
+      onEntered: () => (this.hasEntered ||= this.channel === channel),
+      onFailure: error => this.channel === channel && this.fail(error),
+      onReplaced: () => this.channel === channel && this.finish('movedToAnotherPhone'),
+    });
+    channel.report(this.get().joined ? 'joined' : 'ready');
+    this.channel = channel;
+    return channel;
+  };
+
+  private followScene = (scene: CallScene) => {
+    unawaited(this.me.pins.pinNewcomers(scene.roster.members));
+    this.room.show(scene);
+  };
+
+  private fail = (error: unknown) => {
+    // The rules shut everyone out of a call that has ended.
+    if (wasDenied(error)) {
+      this.finish('ended');
+    } else {
+      this.dropAttempt();
+      this.update({problem: sentenceFor(error)});
+    }
+  };
+
+  private dropAttempt() {
+    const stops = this.attempt ?? [];
+    this.attempt = undefined;
+    this.hasEntered = false;
+    cleanUp(() => this.transport.disconnect(), ...stops);
+  }
+
+  private finish(outcome: NonNullable<Progress['outcome']>) {
+    if (!this.get().outcome) {
+      cleanUp(
+        ...this.stops,
+        () => this.dropAttempt(),
+        () => this.hardware.release(),
+        () => outcome === 'left' && this.sayGoodbye(),
+      );
+      this.update({outcome});
+    }
+  }
+
+  private sayGoodbye() {
+    const {callId, joined} = this.get();
+    if (!callId) {
+      return;
+    }
+    if (this.channel?.entered) {
+      this.channel.report(joined ? 'left' : 'declined');
+    } else {
+      turnDown(callId, this.me.userId, 'declined');
+    }
+    unawaited(askServer('leaveCall', {callId, instance: this.channel?.self.instance ?? uuid()}));
+  }
+}
