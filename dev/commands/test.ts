@@ -1,0 +1,62 @@
+import {rmSync} from 'node:fs';
+import {Advice, command, run, runTool, untilInterrupted} from '../tools/command';
+import {needBackend, needPhones} from '../tools/testServers';
+
+const runCommand = (...words: string[]) => run(process.execPath, ['dev/run.mjs', ...words]);
+
+const inJest = (part: string, options: string[]) =>
+  runTool('jest', ...options, '--selectProjects', part);
+
+const onBackend = (part: string) => async (options: string[]) => {
+  await needBackend();
+  await inJest(part, options);
+};
+
+const inBrowser =
+  (...projects: string[]) =>
+  async (options: string[]) => {
+    await needPhones();
+    // A filter may leave one of a part's projects with nothing to run.
+    const filters = options.length > 0 ? [...options, '--pass-with-no-tests'] : [];
+    for (const project of projects) {
+      await runTool('playwright', 'test', ...filters, `--project=${project}`);
+    }
+  };
+
+const parts: Record<string, (options: string[]) => Promise<unknown>> = {
+  format: () => runTool('prettier', '--check', '.'),
+  lint: () => runTool('eslint', '.', '--ext=.js,.mjs,.ts,.mts,.tsx', '--max-warnings=0'),
+  types: () => Promise.all(['.', 'functions', 'dev'].map(folder => runTool('tsc', '-p', folder))),
+  unit: options => inJest('unit', options),
+  // Before the rest, because it starts emulators of its own.
+  demo: () => runCommand('demo', '--check'),
+  rules: onBackend('rules'),
+  functions: onBackend('functions'),
+  acceptance: inBrowser('first-call', 'acceptance'),
+  flows: inBrowser('flows'),
+  calls: inBrowser('calls', 'full-house'),
+  screens: async options => {
+    rmSync('out/screens', {recursive: true, force: true});
+    await inBrowser('screens')(options);
+    await runTool('tsx', 'test/screens/contactSheets.ts');
+  },
+  bundle: () => runCommand('bundle'),
+};
+
+command(async ([only, ...options]) => {
+  if (only === 'servers') {
+    await needPhones();
+    console.log('Ready for "npx jest" and "npx playwright test". Ctrl-C stops the servers.');
+    await untilInterrupted();
+  }
+  if (only && !parts[only]) {
+    throw new Advice(
+      `There is no test part "${only}". Choose from: ${Object.keys(parts).join(', ')}.`,
+    );
+  }
+  for (const name of only ? [only] : Object.keys(parts)) {
+    const start = Date.now();
+    await parts[name]!(options);
+    console.log(`✔ ${name} (${Math.round((Date.now() - start) / 1000)} s)\n`);
+  }
+});

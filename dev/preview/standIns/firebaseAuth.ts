@@ -1,0 +1,5 @@
+import {browserLocalPersistence} from 'firebase/auth';
+
+export {initializeAuth} from 'firebase/auth';
+
+export const getReactNativePersistence = () => browserLocalPersistence;

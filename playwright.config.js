@@ -1,0 +1,22 @@
+const {availableParallelism} = require('node:os');
+
+const part = (name, settings) => ({name, testDir: `test/${name}`, ...settings});
+
+module.exports = {
+  outputDir: 'out/test-results',
+  reporter: 'list',
+  forbidOnly: true,
+  fullyParallel: true,
+  workers: Math.min(3, availableParallelism()),
+  timeout: 240_000,
+  expect: {timeout: 30_000},
+  projects: [
+    // These need the machine, or the backend, to themselves.
+    part('first-call', {workers: 1}),
+    part('full-house', {workers: 1}),
+    part('calls'),
+    part('acceptance'),
+    part('flows'),
+    part('screens'),
+  ],
+};

@@ -1,0 +1,54 @@
+import {test as base, expect} from '@playwright/test';
+import {launchChromium} from '../../dev/browser/chromium';
+import {MediaNetwork} from '../../dev/browser/MediaNetwork';
+import {Phone} from '../../dev/browser/Phone';
+
+export {expect};
+
+export const test = base.extend({
+  browser: [
+    async ({playwright: _}, provide) => {
+      const browser = await launchChromium();
+      await provide(browser);
+      await browser.close();
+    },
+    {scope: 'worker'},
+  ],
+
+  network: async ({browser: _}, provide) => {
+    const network = new MediaNetwork();
+    await provide(network);
+    network.close();
+  },
+
+  /** Settings for every phone of a test. A small picture keeps several calls within two cores. */
+  handset: [{cameraLimit: {width: 160, height: 120, frameRate: 10}}, {option: true}],
+
+  phoneOf: async ({browser, network, handset}, provide, testInfo) => {
+    const phones = [];
+    await provide(async (owner, settings) => {
+      const phone = await Phone.open(browser, network, {owner, ...handset, ...settings});
+      phones.push(phone);
+      return phone;
+    });
+    for (const [index, {page, name}] of phones.entries()) {
+      if (testInfo.status !== 'passed') {
+        await page.screenshot({path: testInfo.outputPath(`${index} ${name}.png`)}).catch(() => {});
+      }
+      await page.context().close();
+    }
+    expect(
+      phones.flatMap(({errors}) => errors.map(({stack}) => stack)),
+      'uncaught errors',
+    ).toEqual([]);
+  },
+});
+
+export async function sees(phone, ...phrases) {
+  for (const words of phrases) {
+    await expect(phone.text(words), `${phone.name} sees ${words}`).toBeVisible();
+  }
+}
+
+export const seesNo = (phone, words) =>
+  expect(phone.text(words), `${phone.name} sees no ${words}`).toBeHidden();
