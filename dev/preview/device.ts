@@ -14,7 +14,8 @@ export interface DeviceSettings {
   /** A drawn person and a quiet room, in place of the computer's camera and microphone. */
   drawn: boolean;
   portrait: number;
-  cameraLimit?: {width: number; height: number; frameRate: number};
+  /** A drawn camera of this size. Chromium's one test camera freezes when five pages share it. */
+  testCamera?: {width: number; height: number; frameRate: number};
   transport: 'webrtc' | 'loopback';
   ports?: {firestore?: number; functions?: number};
   /** Signs in once, at the next start. */

@@ -1,11 +1,13 @@
-import {randomUUID} from 'node:crypto';
 import {isListening, requireFreePorts, startServer} from './command';
 import {requireProgram} from './programs';
 
 // Not 3478, where an installed coturn service may be listening.
 const PORT = 34780;
 
-export const relayEnv = {ICE_URLS: `turn:127.0.0.1:${PORT}`, TURN_SECRET: randomUUID()};
+export const relayEnv = {
+  ICE_URLS: `turn:127.0.0.1:${PORT}`,
+  TURN_SECRET: 'only-for-the-loopback-relay',
+};
 
 /** A real coturn that listens, and relays, on loopback only. */
 export async function startRelay() {

@@ -10,6 +10,6 @@ export const needBackend = () => (backend ??= startEmulators(relayEnv));
 
 export function needPhones() {
   requireProgram('Chromium');
-  Object.assign(process.env, relayEnv);
+
   return (everything ??= Promise.all([needBackend(), startRelay(), startPreview()]));
 }

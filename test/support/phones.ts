@@ -22,7 +22,7 @@ export const test = base.extend({
   },
 
   /** Settings for every phone of a test. A small picture keeps several calls within two cores. */
-  handset: [{cameraLimit: {width: 160, height: 120, frameRate: 10}}, {option: true}],
+  handset: [{testCamera: {width: 160, height: 120, frameRate: 10}}, {option: true}],
 
   phoneOf: async ({browser, network, handset}, provide, testInfo) => {
     const phones = [];

@@ -15,8 +15,8 @@ export class EventEmitter {
       .forEach(({listener}) => listener(...details));
   }
 
-  get listenerCount() {
-    return this.listeners.size;
+  eventsListenedFor() {
+    return [...this.listeners].map(({event}) => event);
   }
 }
 

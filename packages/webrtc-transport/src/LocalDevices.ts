@@ -1,6 +1,7 @@
 import {mediaDevices, type MediaStream, type MediaStreamTrack} from 'react-native-webrtc';
 import {cleanUp} from '@rallykin/core';
 import type {Device} from '../../../src/types/call';
+import {free} from './free';
 
 // Always given whole: the library fills whatever is left out with 720p at 30.
 const cameraFacing = (front: boolean) => ({
@@ -9,10 +10,6 @@ const cameraFacing = (front: boolean) => ({
   frameRate: 30,
   facingMode: front ? 'user' : 'environment',
 });
-
-// On a phone, stop() only disables a track. release() is what frees the hardware.
-const free = (stream: MediaStream) =>
-  cleanUp(...stream.getTracks().map(track => () => track.stop()), () => stream.release());
 
 /** The camera and the microphone, each in a stream of its own so that either works alone. */
 export class LocalDevices {

@@ -1,6 +1,7 @@
 import {MediaStream, type MediaStreamTrack} from 'react-native-webrtc';
 import {cleanUp, type IceSettings} from '@rallykin/core';
 import type {Endpoint, PeerMedia, SignalChannel, VideoSize} from '../../../src/types/call';
+import {free} from './free';
 import {Heartbeat} from './Heartbeat';
 import {LinkHealth} from './LinkHealth';
 import {Negotiation} from './Negotiation';
@@ -150,7 +151,7 @@ export class PeerLink {
     cleanUp(
       () => this.audio?.close(),
       () => this.video?.close(),
-      () => this.picture?.release(false),
+      () => this.picture && free(this.picture),
       () => this.negotiation.close(),
     );
   }

@@ -9,7 +9,7 @@ import {PlainProblem} from './problems';
 export const network = new Store({online: true, moves: 0});
 
 // Firestore gets no "online" event on a phone, and would otherwise back off for up to a minute.
-async function reconnectFirestore() {
+export async function reconnectFirestore() {
   await disableNetwork(backend().db);
   await enableNetwork(backend().db);
 }

@@ -27,7 +27,6 @@ export class CallVisit extends Store<Progress> {
   private channel?: FirestoreChannel;
   /** Undoes the current try at connecting. */
   private attempt?: Stop[];
-  private hasEntered = false;
 
   /** `liveCallId` is the call being answered. Without one, the server starts or finds the call. */
   constructor(
@@ -101,7 +100,7 @@ export class CallVisit extends Store<Progress> {
       }
       this.update({callId});
       const patience = setTimeout(
-        () => this.hasEntered || this.fail(new PlainProblem(UNREACHABLE)),
+        () => this.channel?.isConfirmed || this.fail(new PlainProblem(UNREACHABLE)),
         PATIENCE_MS,
       );
       attempt.push(
@@ -129,7 +128,6 @@ export class CallVisit extends Store<Progress> {
 
   private openChannel = (callId: string) => {
     const channel: FirestoreChannel = new FirestoreChannel(callId, this.target.teamId, this.me, {
-      onEntered: () => (this.hasEntered ||= this.channel === channel),
       onFailure: error => this.channel === channel && this.fail(error),
       onReplaced: () => this.channel === channel && this.finish('movedToAnotherPhone'),
     });
@@ -156,7 +154,7 @@ export class CallVisit extends Store<Progress> {
   private dropAttempt() {
     const stops = this.attempt ?? [];
     this.attempt = undefined;
-    this.hasEntered = false;
+
     cleanUp(() => this.transport.disconnect(), ...stops);
   }
 

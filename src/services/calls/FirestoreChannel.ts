@@ -33,7 +33,6 @@ import {SignalSeal, type StoredSignal} from './SignalSeal';
 const MOST_UNOPENED_PER_SENDER = 20;
 
 interface Outcomes {
-  onEntered(): void;
   onFailure(error: unknown): void;
   /** The same person has entered from another phone. */
   onReplaced(): void;
@@ -43,12 +42,14 @@ interface Outcomes {
 export class FirestoreChannel implements SignalChannel {
   readonly self: Endpoint;
   entered = false;
+  /** The server has stored this entry. */
+  isConfirmed = false;
   private readonly seal: SignalSeal;
   private readonly unopened = new Map<string, StoredSignal[]>();
   private readonly keysByEndpoint = new Map<string, string>();
   private scene?: CallScene;
   private state: Participant['state'] = 'ready';
-  private ownRowHasShown = false;
+
   private refresher?: ReturnType<typeof setInterval>;
 
   constructor(
@@ -103,7 +104,9 @@ export class FirestoreChannel implements SignalChannel {
     offers.forEach(offer => this.addSignal(batch, offer));
     this.entered = true;
     this.refresher = setInterval(() => this.report(this.state), PRESENCE_REFRESH_MS);
-    batch.commit().then(this.outcomes.onEntered, this.outcomes.onFailure);
+    // A batch that is resent after a lost reply is refused though it was stored. So only the stored
+    // row says that we are in, and only the call's own record that it has ended.
+    batch.commit().catch(error => wasDenied(error) || this.outcomes.onFailure(error));
   }
 
   async send(signal: AddressedSignal) {
@@ -124,8 +127,8 @@ export class FirestoreChannel implements SignalChannel {
   private followOwnRow(row?: Participant) {
     if (row?.instance === this.self.instance) {
       // Until the server has stamped it, the row is only this phone's hope.
-      this.ownRowHasShown ||= row.enteredAt !== null;
-    } else if (row && this.ownRowHasShown) {
+      this.isConfirmed ||= row.enteredAt !== null;
+    } else if (row && this.isConfirmed) {
       this.outcomes.onReplaced();
     }
   }
@@ -139,7 +142,7 @@ export class FirestoreChannel implements SignalChannel {
     const {scene, me} = this;
     return (scene?.participants ?? []).flatMap(person => {
       const {userId, instance} = person;
-      const member = findMember(scene!.roster, userId);
+      const member = scene!.session.memberIds.includes(userId) && findMember(scene!.roster, userId);
       if (!member || userId === me.userId || !hasEntered(person)) {
         return [];
       }

@@ -6,9 +6,21 @@ import {recordAt, recordsAt} from '../backend/firebase';
 import {Live} from '../backend/Live';
 import {liveMemberRecord, liveRecords, liveRecordsListing} from '../backend/liveRecords';
 
+import {reconnectFirestore} from '../backend/network';
+import {wasDenied} from '../backend/problems';
+
 export const liveTeams = (userId: string) => liveRecordsListing<Team>('teams', userId);
 
-export const liveTeam = (teamId: string) => liveMemberRecord(recordAt<Team>(`teams/${teamId}`));
+export const liveTeam = (teamId: string) =>
+  Live.shared<Team>(`team/${teamId}`, (emit, fail) =>
+    liveMemberRecord(recordAt<Team>(`teams/${teamId}`)).follow(emit, error => {
+      fail(error);
+      // A refusal can hold back the news that came with it, here that the person was removed.
+      if (wasDenied(error)) {
+        reconnectFirestore();
+      }
+    }),
+  );
 
 const liveMembers = (teamId: string) =>
   liveRecords(

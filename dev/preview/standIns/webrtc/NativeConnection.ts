@@ -51,7 +51,14 @@ export class NativeConnection {
 
   reply(description: RTCSessionDescriptionInit | null) {
     const sdpInfo = {type: description?.type, sdp: description?.sdp};
-    return {sdpInfo, newTransceivers: this.newLines(), transceiversInfo: []};
+    const transceiversInfo = this.browser.getTransceivers().map((line, index) => ({
+      transceiverId: String(index),
+      mid: line.mid,
+      currentDirection: line.currentDirection,
+      senderRtpParameters: line.sender.getParameters(),
+      receiverRtpParameters: NO_PARAMETERS,
+    }));
+    return {sdpInfo, newTransceivers: this.newLines(), transceiversInfo};
   }
 
   openChannel(label: string, options: RTCDataChannelInit) {

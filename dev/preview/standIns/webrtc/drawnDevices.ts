@@ -10,8 +10,9 @@ interface Size {
 /** A drawn person who sways a little, upright as a phone's camera would give them. */
 export async function drawnCamera({width, height, frameRate}: Size) {
   const canvas = Object.assign(document.createElement('canvas'), {width: height, height: width});
-  const picture = Object.assign(new Image(), {src: portraitUrl(device.settings.portrait)});
-  await picture.decode();
+  const drawing = Object.assign(new Image(), {src: portraitUrl(device.settings.portrait)});
+  await drawing.decode();
+  const picture = await createImageBitmap(drawing);
   const pen = canvas.getContext('2d')!;
   const track = canvas.captureStream().getVideoTracks()[0]!;
   const painter = setInterval(() => {

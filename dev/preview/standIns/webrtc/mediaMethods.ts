@@ -13,20 +13,23 @@ export const localTracks = new Map<string, MediaStreamTrack>();
 export const remoteTracks = new Map<string, MediaStreamTrack>();
 export const streams = new Map<string, MediaStream>();
 
-const trackById = (id: string) => localTracks.get(id) ?? remoteTracks.get(id);
+const LOCAL = -1;
+const trackIn = (connectionId: number, id: string) =>
+  (connectionId === LOCAL ? localTracks : remoteTracks).get(id);
 
-const cameraSettings = (wish: CameraWish) => ({...wish, ...device.settings.cameraLimit});
+const cameraSettings = (wish: CameraWish) => ({...wish, ...device.settings.testCamera});
 
 async function capture(video?: CameraWish) {
   if (device.settings[video ? 'camera' : 'microphone'] === 'missing') {
     throw new Error('No such hardware');
   }
   const size = video && {...cameraSettings(video), facingMode: undefined};
-  const real = device.settings.drawn
-    ? null
-    : await navigator.mediaDevices
-        .getUserMedia(size ? {video: size} : {audio: true})
-        .catch(() => null);
+  const real =
+    device.settings.drawn || (video && device.settings.testCamera)
+      ? null
+      : await navigator.mediaDevices
+          .getUserMedia(size ? {video: size} : {audio: true})
+          .catch(() => null);
   const track = real?.getTracks()[0] ?? (size ? await drawnCamera(size) : drawnMicrophone());
   localTracks.set(track.id, track);
   const {id, kind, readyState} = track;
@@ -51,7 +54,7 @@ export const mediaMethods = {
   ) {
     Promise.all([...(audio ? [capture()] : []), ...(video ? [capture(video)] : [])]).then(
       tracks => {
-        const stream = new MediaStream(tracks.map(({id}) => trackById(id)!));
+        const stream = new MediaStream(tracks.map(({id}) => trackIn(LOCAL, id)!));
         streams.set(stream.id, stream);
         succeed(stream.id, tracks);
       },
@@ -62,19 +65,19 @@ export const mediaMethods = {
   mediaStreamCreate: (id: string) => streams.set(id, new MediaStream()),
   mediaStreamRelease: (id: string) => streams.delete(id),
 
-  mediaStreamAddTrack(streamId: string, _: number, trackId: string) {
-    streams.get(streamId)?.addTrack(trackById(trackId)!);
+  mediaStreamAddTrack(streamId: string, connectionId: number, trackId: string) {
+    streams.get(streamId)?.addTrack(trackIn(connectionId, trackId)!);
   },
 
-  mediaStreamRemoveTrack(streamId: string, _: number, trackId: string) {
-    const track = trackById(trackId);
+  mediaStreamRemoveTrack(streamId: string, connectionId: number, trackId: string) {
+    const track = trackIn(connectionId, trackId);
     if (track) {
       streams.get(streamId)?.removeTrack(track);
     }
   },
 
-  mediaStreamTrackSetEnabled(_: number, trackId: string, enabled: boolean) {
-    Object.assign(trackById(trackId) ?? {}, {enabled});
+  mediaStreamTrackSetEnabled(connectionId: number, trackId: string, enabled: boolean) {
+    Object.assign(trackIn(connectionId, trackId) ?? {}, {enabled});
   },
 
   async mediaStreamTrackApplyConstraints(_: string, wish: CameraWish) {

@@ -1,0 +1,98 @@
+import {formTeam} from '../../dev/seed/teams';
+import {admin, ago, liveCallIn, storedIn} from '../support/admin';
+import {allSeeAndHear, callTheTeam, hangUp, holdCall, holdsNothing} from '../support/calls';
+import {newPerson, newTeam} from '../support/people';
+import {expect, sees, seesNo, test} from '../support/phones';
+
+test('fault 14: a second caller sees "Busy", and no other patient’s name', async ({phoneOf}) => {
+  const team = await newTeam();
+  const secondPatient = await newPerson('Siân Bevan');
+  const secondTeamId = await formTeam(team.anita, secondPatient);
+  const [martin, anita, sian] = [
+    await phoneOf(team.martin),
+    await phoneOf(team.anita),
+    await phoneOf(secondPatient),
+  ];
+  await holdCall(martin, anita);
+  await callTheTeam(sian);
+  await sian.tap('Join');
+  await sees(sian, /^Busy$/);
+
+  const readable = await storedIn(`callSessions/${await liveCallIn(secondTeamId)}/participants`);
+  expect((await sian.page.content()) + JSON.stringify(readable)).not.toMatch(
+    new RegExp(`Martin|${team.teamId}`),
+  );
+  expect(await anita.asked('audio.startRingtone')).toHaveLength(1);
+  await allSeeAndHear(martin, anita);
+});
+
+test('a call rings over a form and over a dialog, and declining loses nothing', async ({
+  phoneOf,
+}) => {
+  const team = await newTeam('jo');
+  const [martin, anita, jo] = [
+    await phoneOf(team.martin),
+    await phoneOf(team.anita),
+    await phoneOf(team.jo),
+  ];
+  await anita.tap('Add patient');
+  await anita.fill({'Patient’s name': 'Half typed'});
+  await jo.tap('Profile', 'Sign out');
+  await callTheTeam(martin);
+  await sees(martin, 'Ringing Anita and Jo');
+  await martin.tap('Join');
+  await anita.tap('Not now');
+  await jo.tap('Not now');
+  await expect(martin.page.getByText('Declined')).toHaveCount(2);
+  await expect(anita.field('Patient’s name')).toHaveValue('Half typed');
+  await sees(jo, 'Sign out?');
+});
+
+test('ringing stops after a minute of the server’s time, whatever the phone’s clock says', async ({
+  phoneOf,
+}) => {
+  const team = await newTeam();
+  const [martin, anita] = [await phoneOf(team.martin), await phoneOf(team.anita)];
+  await sees(anita, 'Add patient');
+  await anita.page.evaluate(() => {
+    const trueNow = Date.now;
+    Date.now = () => trueNow() + 20 * 60_000;
+  });
+  await callTheTeam(martin);
+  await martin.tap('Join');
+  await sees(anita, 'Martin is calling');
+  await admin.doc(`callSessions/${await liveCallIn(team.teamId)}`).update({startedAt: ago(58)});
+  await sees(martin, 'No answer', 'A phone rings only while Rallykin is open');
+  await seesNo(anita, 'Martin is calling');
+  await anita.tap('Join the call', 'Join');
+  await allSeeAndHear(martin, anita);
+});
+
+test('a direct call rings one person, and ends for both', async ({phoneOf}) => {
+  const team = await newTeam('jo');
+  const [martin, anita, jo] = [
+    await phoneOf(team.martin),
+    await phoneOf(team.anita),
+    await phoneOf(team.jo),
+  ];
+  await jo.tap('Team', /^Anita Rao/, 'Call Anita', 'Join');
+  await sees(anita, 'Jo is calling', 'Just the two of you');
+  await anita.tap('Answer', 'Join');
+  await allSeeAndHear(jo, anita);
+  await hangUp(anita);
+  await holdsNothing(jo);
+  await expect.poll(() => jo.asked('announce')).toContainEqual(['The call has ended']);
+  await jo.tap('Message Anita');
+  await sees(jo, /Video call · \d+ second/);
+  expect(await martin.asked('audio.startRingtone')).toEqual([]);
+});
+
+test('entering from a second phone moves the call there', async ({phoneOf}) => {
+  const team = await newTeam();
+  const [martin, anita] = [await phoneOf(team.martin), await phoneOf(team.anita)];
+  await holdCall(martin, anita);
+  const tablet = await phoneOf(team.anita);
+  await tablet.tap('Join the call', 'Join');
+  await holdsNothing(anita);
+  await allSeeAndHear(martin, tablet);
+});
