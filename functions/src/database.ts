@@ -11,10 +11,16 @@ import {
   type CallSession,
   type Conversation,
   type ConversationEvent,
+  type Exercise,
+  type ExerciseLog,
   type Invite,
+  type JournalEntry,
+  type Notice,
   type Participant,
+  type ProgramItem,
   type Team,
   type TeamMember,
+  type TeamSummary,
   type TherapistProfile,
   type User,
 } from '@rallykin/core';
@@ -31,6 +37,13 @@ export const teamMembers = recordsAt<TeamMember>('teamMembers');
 export const invites = recordsAt<Invite>('invites');
 export const conversations = recordsAt<Conversation>('conversations');
 export const callSessions = recordsAt<CallSession>('callSessions');
+
+export const exercises = recordsAt<Exercise>('exercises');
+export const programItems = recordsAt<ProgramItem>('programItems');
+export const exerciseLogs = recordsAt<ExerciseLog>('exerciseLogs');
+export const journalEntries = recordsAt<JournalEntry>('journalEntries');
+export const teamSummaries = recordsAt<TeamSummary>('teamSummaries');
+export const notices = recordsAt<Notice>('notices');
 
 export const memberRow = (teamId: string, userId: string) => teamMembers.doc(`${teamId}_${userId}`);
 export const eventsOf = (conversationId: string) =>

@@ -27,13 +27,17 @@ async function endCall(tx: Transaction, call: CallSession, participants: Partici
   const starter = await readOne(tx, memberRow(call.teamId, call.startedBy));
   change(tx, callSessions.doc(call.id), {endedAt: Date.now(), memberIds: []});
   change(tx, conversations.doc(call.conversationId), {liveCallId: null});
-  announce(tx, call.conversationId, {
-    kind: 'call',
-    userId: call.startedBy,
-    name: starter?.displayName ?? '',
-    joinedIds: participants.filter(({joinedAt}) => joinedAt !== null).map(({userId}) => userId),
-    seconds: talkSeconds(participants),
-  });
+  announce(
+    tx,
+    {id: call.conversationId, memberIds: call.memberIds},
+    {
+      kind: 'call',
+      userId: call.startedBy,
+      name: starter?.displayName ?? '',
+      joinedIds: participants.filter(({joinedAt}) => joinedAt !== null).map(({userId}) => userId),
+      seconds: talkSeconds(participants),
+    },
+  );
 }
 
 export const startCall = callable('startCall', ({conversationId}, {uid}) =>

@@ -1,4 +1,4 @@
-import type {Transaction} from 'firebase-admin/firestore';
+import {FieldPath, type Transaction} from 'firebase-admin/firestore';
 import type {Announcement, Conversation} from '@rallykin/core';
 import {callSessions, change, conversations, eventsOf} from '../database';
 
@@ -14,6 +14,7 @@ export function emptyConversation(id: string, teamId: string): Conversation {
     joinedAt: {},
     liveCallId: null,
     updatedAt: Date.now(),
+    newsAt: {},
   };
 }
 
@@ -31,9 +32,20 @@ export function setMembers(tx: Transaction, conversation: Conversation, memberId
   }
 }
 
-export function announce(tx: Transaction, conversationId: string, news: Announcement) {
+type Audience = Pick<Conversation, 'id' | 'memberIds'>;
+
+export function announce(
+  tx: Transaction,
+  {id: conversationId, memberIds}: Audience,
+  news: Announcement,
+) {
   const event = eventsOf(conversationId).doc();
   const now = Date.now();
   tx.create(event, {v: 1, id: event.id, createdAt: now, ...news});
-  change(tx, conversations.doc(conversationId), {updatedAt: now});
+  const involved = [news.userId, ...(news.kind === 'call' ? news.joinedIds : [])];
+  const newsAt = Object.fromEntries(
+    memberIds.filter(id => !involved.includes(id)).map(id => [id, now]),
+  );
+  const fields = ['updatedAt', ...Object.keys(newsAt).map(id => new FieldPath('newsAt', id))];
+  tx.set(conversations.doc(conversationId), {updatedAt: now, newsAt}, {mergeFields: fields});
 }

@@ -1,11 +1,11 @@
-import {randomInt, randomUUID} from 'node:crypto';
+import {randomBytes, randomUUID} from 'node:crypto';
 import type {Transaction} from 'firebase-admin/firestore';
 import {
-  CODE_ALPHABET,
-  CODE_LENGTH,
+  INVITE_CODE_LENGTH,
   INVITE_LIFETIME_MS,
   inviterRefusal,
   offeredSeat,
+  randomCode,
   seatRefusal,
   type Invite,
   type OpenInvite,
@@ -16,9 +16,6 @@ import {change, inTransaction, invites, readAll} from '../database';
 import {readOwnRoster} from './roster';
 
 const MOST_OPEN_INVITES = 20;
-
-const randomCode = () =>
-  Array.from({length: CODE_LENGTH}, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join('');
 
 export const hasExpired = (invite: Invite) => invite.expiresAt <= Date.now();
 
@@ -53,7 +50,7 @@ export async function issueInvite(tx: Transaction, teamId: string, createdBy: st
   const invite: Invite = {
     v: 1,
     id: randomUUID(),
-    code: randomCode(),
+    code: randomCode(INVITE_CODE_LENGTH, randomBytes),
     teamId,
     offeredRole: seat.role,
     discipline: seat.discipline,

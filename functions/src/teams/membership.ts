@@ -1,9 +1,17 @@
-import type {Transaction} from 'firebase-admin/firestore';
-import type {Conversation, Seat, Team, TeamMember} from '@rallykin/core';
+import {FieldPath, FieldValue, type Transaction} from 'firebase-admin/firestore';
+import type {Announcement, Conversation, Seat, Team} from '@rallykin/core';
 import {copiedFields, type Account} from '../accounts/readAccount';
 import {announce, setMembers} from '../conversations/records';
-import {change, conversations, memberRow, readAll, readOne, teams, users} from '../database';
+import {change, conversations, memberRow, readAll, teams, teamSummaries, users} from '../database';
+import {endedToday, handOver, readCurrentItems, readItemsOf} from '../program/handover';
 import {closeInvite, readOpenInvites} from './invites';
+
+export const nextEpoch = ({epoch}: Team) => ({epoch: epoch + 1, epochAt: Date.now()});
+
+function setTeamMembers(tx: Transaction, team: Team, memberIds: string[]) {
+  tx.set(teams.doc(team.id), {...team, memberIds, ...nextEpoch(team)});
+  change(tx, teamSummaries.doc(team.id), {memberIds});
+}
 
 /** Writes everything that gives a person access to a team. */
 export function seatMember(
@@ -14,7 +22,7 @@ export function seatMember(
 ) {
   const {id: userId, displayName, role, seats} = account.user;
   const memberIds = [...team.memberIds, userId];
-  tx.set(teams.doc(team.id), {...team, memberIds});
+  setTeamMembers(tx, team, memberIds);
   tx.set(memberRow(team.id, userId), {
     v: 1,
     teamId: team.id,
@@ -31,41 +39,49 @@ export function seatMember(
     seats: {...seats, [team.id]: seat},
   });
   setMembers(tx, group, memberIds);
-  announce(tx, group.id, {kind: 'joined', userId, name: displayName, seat});
+  announce(tx, {id: group.id, memberIds}, {kind: 'joined', userId, name: displayName, seat});
 }
 
-/** Takes all of that away again, with the person's open codes. It reads, then writes. */
-export async function unseatMember(
+interface Departure {
+  /** Its `userId` is the person who goes. */
+  news: Announcement;
+  endItems?: boolean;
+  /** The family, when the patient goes. */
+  alsoGoing?: string[];
+}
+
+/** Takes all of that away again, with open codes and program items. It reads, then writes. */
+export async function unseat(
   tx: Transaction,
   team: Team,
-  {userId, displayName: name}: TeamMember,
-  remover: TeamMember,
+  {news, endItems, alsoGoing = []}: Departure,
 ) {
-  const [user, openInvites, joined] = await Promise.all([
-    readOne(tx, users.doc(userId)),
+  const going = [news.userId, ...alsoGoing];
+  const staying = (ids: string[]) => ids.filter(id => !going.includes(id));
+  const closes = news.kind === 'patientLeft' || staying(team.memberIds).length === 0;
+  const [openInvites, joined, items] = await Promise.all([
     readOpenInvites(tx, team.id),
     readAll(
       tx,
-      conversations.where('teamId', '==', team.id).where('memberIds', 'array-contains', userId),
+      conversations.where('teamId', '==', team.id).where('memberIds', 'array-contains-any', going),
     ),
+    news.kind === 'patientLeft'
+      ? readCurrentItems(tx, team.id)
+      : readItemsOf(tx, team.id, news.userId),
   ]);
-  const withoutThem = (ids: string[]) => ids.filter(id => id !== userId);
 
-  change(tx, teams.doc(team.id), {memberIds: withoutThem(team.memberIds)});
-  change(tx, memberRow(team.id, userId), {status: 'removed'});
-  if (user) {
-    const kept = Object.entries(user.seats).filter(([teamId]) => teamId !== team.id);
-    change(tx, users.doc(userId), {seats: Object.fromEntries(kept)});
+  setTeamMembers(tx, closes ? {...team, status: 'archived'} : team, staying(team.memberIds));
+  for (const userId of going) {
+    change(tx, memberRow(team.id, userId), {status: 'removed'});
+    tx.update(users.doc(userId), new FieldPath('seats', team.id), FieldValue.delete());
   }
   openInvites
-    .filter(({createdBy}) => createdBy === userId)
+    .filter(({createdBy}) => closes || going.includes(createdBy))
     .forEach(invite => closeInvite(tx, invite, 'revoked'));
-  joined.forEach(conversation => setMembers(tx, conversation, withoutThem(conversation.memberIds)));
-  announce(
-    tx,
-    team.id,
-    remover.userId === userId
-      ? {kind: 'left', userId, name}
-      : {kind: 'removed', userId, name, byName: remover.displayName},
-  );
+  joined.forEach(conversation => setMembers(tx, conversation, staying(conversation.memberIds)));
+  for (const item of items) {
+    const therapistId = item.therapistId === news.userId ? null : item.therapistId;
+    handOver(tx, closes || endItems ? endedToday(item, team) : item, therapistId);
+  }
+  announce(tx, {id: team.id, memberIds: staying(team.memberIds)}, news);
 }

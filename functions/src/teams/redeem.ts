@@ -9,6 +9,7 @@ import {
 import {readAccount, type Account} from '../accounts/readAccount';
 import {callable, refuse, refuseIf} from '../callable';
 import {change, conversations, invites, readOne} from '../database';
+import {handOver, readCurrentItems} from '../program/handover';
 import {withInvite} from './codeGuesses';
 import {hasExpired} from './invites';
 import {seatMember} from './membership';
@@ -59,6 +60,7 @@ export const redeemInvite = callable('redeemInvite', ({code, displayName, timeZo
     }
     const {team, seat} = await checkInvite(tx, invite, account);
     const group = (await readOne(tx, conversations.doc(teamId)))!;
+    const items = seat.discipline ? await readCurrentItems(tx, teamId) : [];
     const patient = seat.role === 'patient' && {
       patientUserId: uid,
       patientJoinedAt: Date.now(),
@@ -66,6 +68,9 @@ export const redeemInvite = callable('redeemInvite', ({code, displayName, timeZo
     };
     const user = {...account.user, displayName: account.user.displayName || displayName};
 
+    items
+      .filter(item => item.discipline === seat.discipline)
+      .forEach(item => handOver(tx, item, uid));
     change(tx, invites.doc(code), {status: 'used', usedBy: uid});
     seatMember(tx, {team: {...team, ...patient}, group}, {...account, user}, seat);
     return {teamId};

@@ -15,7 +15,10 @@ export const conversation = z.object({
   /** By member. Nothing from before this instant can be read. */
   joinedAt: z.record(recordId, instant),
   liveCallId: recordId.nullable(),
+  /** When the newest message or announcement came. */
   updatedAt: instant,
+  /** By member: the same, leaving out what they did themselves. */
+  newsAt: z.record(recordId, instant),
 });
 export type Conversation = z.infer<typeof conversation>;
 
@@ -28,6 +31,7 @@ const person = {userId: recordId, name: z.string()};
 export const announcement = z.discriminatedUnion('kind', [
   z.object({kind: z.literal('joined'), ...person, seat}),
   z.object({kind: z.literal('left'), ...person}),
+  z.object({kind: z.literal('patientLeft'), ...person}),
   z.object({kind: z.literal('removed'), ...person, byName: z.string()}),
   /** The person started the call. It was missed by everyone who is not in `joinedIds`. */
   z.object({kind: z.literal('call'), ...person, joinedIds: z.array(recordId), seconds: z.int()}),

@@ -1,4 +1,4 @@
-import {format, parseISO} from 'date-fns';
+import {format} from 'date-fns';
 import {z} from 'zod';
 import {calendarDay} from './records';
 import {compact} from './text';
@@ -48,6 +48,3 @@ export const dateOfBirthBoxes = z
     return `${boxes.year}-${String(month).padStart(2, '0')}-${day.padStart(2, '0')}`;
   })
   .pipe(dateOfBirth);
-
-/** "3 April 1950". */
-export const dayInWords = (day: string) => format(parseISO(day), 'd MMMM yyyy');

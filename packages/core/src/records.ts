@@ -26,7 +26,7 @@ function hasMillis(value: unknown): value is {toMillis(): number} {
 
 function readValue(value: unknown): unknown {
   if (hasMillis(value)) {
-    return value.toMillis();
+    return Math.floor(value.toMillis());
   }
   if (Array.isArray(value)) {
     return value.map(readValue);

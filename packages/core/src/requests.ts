@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {publicKey, therapistRegistration, type Seat} from './accounts';
 import type {IceSettings} from './calls';
-import {inviteCode} from './inviteCode';
+import {inviteCode} from './codes';
 import {recordId} from './records';
 import {invite, patientDetails, team, type OpenInvite} from './teams';
 import {personName} from './text';
@@ -27,13 +27,18 @@ export const requests = {
   revokeInvite: inTeam.extend({inviteId: recordId}),
   previewInvite: z.object({code: inviteCode}),
   redeemInvite: z.object({code: inviteCode, displayName: personName, timeZone}),
-  removeMember: inTeam.extend({userId: recordId}),
+  correctPatient: patientDetails.extend(inTeam.shape),
+  /** A therapist who leaves may end their items. Otherwise they wait for a successor. */
+  removeMember: inTeam.extend({userId: recordId, endItems: z.boolean().default(false)}),
   openDirectConversation: inTeam.extend({userId: recordId}),
 
   startCall: z.object({conversationId: recordId}),
   /** Without an instance, it only ends a call that everyone has abandoned. */
   leaveCall: z.object({callId: recordId, instance: recordId.nullable()}),
   getIceSettings: z.object({}),
+
+  /** Which of one's own files no exercise, current item or entry uses any more. */
+  findUnusedFiles: z.object({storageKeys: z.array(recordId).max(50)}),
 };
 
 interface RepliesWithContent {
@@ -43,6 +48,7 @@ interface RepliesWithContent {
   previewInvite: {patientName: string; invitedBy: string; seat: Seat};
   redeemInvite: {teamId: string};
   openDirectConversation: {conversationId: string};
+  findUnusedFiles: string[];
   startCall: {callId: string};
   getIceSettings: IceSettings & {now: number};
 }

@@ -3,7 +3,7 @@ import {z} from 'zod';
 import {publicKey, role, type Seat} from './accounts';
 import {dateOfBirth} from './dateOfBirth';
 import {discipline, disciplineFacts} from './disciplines';
-import {inviteCode} from './inviteCode';
+import {inviteCode} from './codes';
 import {instant, recordId, version} from './records';
 import {firstName, personName, textLine} from './text';
 
@@ -32,6 +32,9 @@ export const team = z.object({
   timeZone,
   status: z.enum(['active', 'archived']),
   memberIds: z.array(recordId),
+  /** Rises whenever the members or their keys change. */
+  epoch: z.int(),
+  epochAt: instant,
   createdBy: recordId,
   createdAt: instant,
 });

@@ -52,6 +52,12 @@ export function textLine(longest: number, whenEmpty?: string) {
     );
 }
 
+/** Free text, kept as typed apart from the space round it. */
+export const paragraphs = (longest: number) =>
+  typedText(longest, 'Enter some text.')
+    .transform(typed => typed.replace(/\r\n?/g, '\n').trim())
+    .pipe(z.string().max(longest, `Use ${longest} characters or fewer.`));
+
 export const personName = textLine(80, 'Enter a name.').refine(
   name => name === '' || /\p{L}/u.test(name),
   'A name needs at least one letter.',
@@ -83,6 +89,8 @@ export function listInWords(items: string[]) {
     ? items.join('')
     : `${items.slice(0, -1).join(', ')} and ${items[items.length - 1]}`;
 }
+
+export const sentenceCase = (words: string) => words.charAt(0).toUpperCase() + words.slice(1);
 
 export function counted(count: number, one: string, many = `${one}s`) {
   return `${count} ${count === 1 ? one : many}`;

@@ -2,7 +2,7 @@ import {seatRefusal, type Seat, type Team} from '@rallykin/core';
 import {readAccount} from '../accounts/readAccount';
 import {callable, refuse, refuseIf} from '../callable';
 import {emptyConversation} from '../conversations/records';
-import {change, inTransaction, readOne, teams} from '../database';
+import {change, inTransaction, readOne, teams, teamSummaries} from '../database';
 import {issueInvite} from './invites';
 import {seatMember} from './membership';
 import {readOwnRoster} from './roster';
@@ -32,11 +32,24 @@ export const addPatient = callable('addPatient', ({teamId, ...details}, {uid}) =
       patientJoinedAt: null,
       status: 'active',
       memberIds: [],
+      epoch: 0,
+      epochAt: Date.now(),
       createdBy: uid,
       createdAt: Date.now(),
     };
+    const nothingYet = {schedules: [], doneDays: {}, lastJournalDay: null, readMicros: 0};
+    tx.create(teamSummaries.doc(teamId), {v: 1, id: teamId, memberIds: [], ...nothingYet});
     const group = emptyConversation(teamId, teamId);
     seatMember(tx, {team, group}, account, {role: 'therapist', discipline});
     return invite;
+  }),
+);
+
+export const correctPatient = callable('correctPatient', ({teamId, ...details}, {uid}) =>
+  inTransaction(async tx => {
+    const {roster, me} = await readOwnRoster(tx, teamId, uid);
+    refuseIf(me.memberRole === 'therapist' ? null : 'notTherapist');
+    refuseIf(roster.team.status === 'active' ? null : 'teamArchived');
+    change(tx, teams.doc(teamId), details);
   }),
 );

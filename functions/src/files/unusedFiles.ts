@@ -1,0 +1,22 @@
+import {NOT_ENDED} from '@rallykin/core';
+import {callable} from '../callable';
+import {exercises, journalEntries, programItems} from '../database';
+
+async function isInUse(storageKey: string) {
+  const uses = await Promise.all(
+    [
+      exercises.where('fileKeys', 'array-contains', storageKey),
+      programItems
+        .where('fileKeys', 'array-contains', storageKey)
+        .where('endedOn', '==', NOT_ENDED),
+      journalEntries.where('photo.storageKey', '==', storageKey),
+    ].map(users => users.limit(1).get()),
+  );
+  return uses.some(({empty}) => !empty);
+}
+
+export const findUnusedFiles = callable('findUnusedFiles', async ({storageKeys}, {uid}) => {
+  const own = storageKeys.filter(key => key.startsWith(`${uid}_`));
+  const inUse = await Promise.all(own.map(isInUse));
+  return own.filter((_, index) => !inUse[index]);
+});
