@@ -14,9 +14,10 @@ module.exports = {
     // These need the machine, or the backend, to themselves.
     part('first-call', {workers: 1}),
     part('full-house', {workers: 1}),
+    part('showcase', {workers: 1, testDir: 'test/screens', testMatch: 'showcase.spec.ts'}),
     part('calls'),
     part('acceptance'),
     part('flows'),
-    part('screens'),
+    part('screens', {testIgnore: 'showcase.spec.ts'}),
   ],
 };

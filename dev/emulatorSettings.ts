@@ -6,6 +6,7 @@ export const PROJECT_ID = 'demo-rallykin';
 export const emulatorSettings = {
   firebase: {apiKey: 'demo', projectId: PROJECT_ID, appId: 'demo'},
   region,
+  privacyUrl: 'https://clinic.example/privacy',
 };
 
 export const {

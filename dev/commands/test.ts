@@ -37,7 +37,7 @@ const parts: Record<string, (options: string[]) => Promise<unknown>> = {
   calls: inBrowser('calls', 'full-house'),
   screens: async options => {
     rmSync('out/screens', {recursive: true, force: true});
-    await inBrowser('screens')(options);
+    await inBrowser('showcase', 'screens')(options);
     await runTool('tsx', 'test/screens/contactSheets.ts');
   },
   bundle: () => runCommand('bundle'),

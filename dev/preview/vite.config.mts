@@ -4,7 +4,16 @@ import {defineConfig, type Plugin} from 'vite';
 const here = (path: string) => resolve(import.meta.dirname, path);
 
 const standIns = {
+  '@dr.pogodin/react-native-fs': 'files/fs.ts',
+  '@react-native-community/datetimepicker': 'DatePicker.tsx',
   '@react-native-community/netinfo': 'netInfo.ts',
+  '@react-native-documents/picker': 'files/pickers.ts',
+  '@react-native-documents/viewer': 'files/viewers.tsx',
+  'react-native-blob-util': 'files/fs.ts',
+  'react-native-image-picker': 'files/pickers.ts',
+  'react-native-quick-base64': 'nativeCodecs.ts',
+  'react-native-quick-crypto': 'nativeCodecs.ts',
+  'react-native-video': 'files/viewers.tsx',
   'react-native-keyboard-controller': 'keyboardController.tsx',
   'react-native-keychain': 'keychain.ts',
   'react-native-notify-kit': 'notifyKit.ts',

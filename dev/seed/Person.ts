@@ -11,6 +11,7 @@ import {
 import {connectFunctionsEmulator, getFunctions, httpsCallable} from 'firebase/functions';
 import nacl from 'tweetnacl';
 import type {FunctionName, ReplyOf, RequestOf} from '@rallykin/core';
+import {KeyPairs} from '../../src/services/keys/KeyPairs';
 import {toBase64} from '../../src/utils/bytes';
 import {
   authEmulator,
@@ -35,6 +36,7 @@ export class Person {
   id = '';
   readonly keyPair = nacl.box.keyPair();
   readonly publicKey = toBase64(this.keyPair.publicKey);
+  readonly keyring = new KeyPairs({[this.publicKey]: toBase64(this.keyPair.secretKey)});
   readonly app = initializeApp(emulatorSettings.firebase, randomUUID());
   readonly auth = getAuth(this.app);
   readonly db = getFirestore(this.app);
@@ -49,9 +51,13 @@ export class Person {
     connectFunctionsEmulator(this.functions, functionsEmulator.host, functionsEmulator.port);
   }
 
+  get user() {
+    return {id: this.id, publicKey: this.publicKey};
+  }
+
   /** What their phone's keychain would hold. */
   get keychain() {
-    const secrets = {[this.publicKey]: toBase64(this.keyPair.secretKey)};
+    const secrets = this.keyring.get();
     return {[`app.rallykin.keys.${this.id}`]: JSON.stringify({v: 1, secrets})};
   }
 

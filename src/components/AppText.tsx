@@ -24,13 +24,24 @@ interface Props extends TextProps, Ink {
   variant?: TextVariant;
   bold?: boolean;
   centred?: boolean;
+  /** Keeps its width in a row, as a figure must. */
+  unbroken?: boolean;
 }
 
-export function AppText({variant = 'body', color, tint, bold, centred, style, ...text}: Props) {
+export function AppText({
+  variant = 'body',
+  color,
+  tint,
+  bold,
+  centred,
+  unbroken,
+  style,
+  ...text
+}: Props) {
   const fontSize = useLook().text[variant];
   const face: TextStyle = {
     color: useInk({color, tint}),
-    flexShrink: 1,
+    flexShrink: unbroken ? 0 : 1,
     minWidth: 0,
     fontSize,
     fontWeight: bold ? '700' : weights[variant],

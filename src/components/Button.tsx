@@ -22,8 +22,8 @@ interface Props {
   onPress(): void;
   icon?: IconName;
   kind?: Exclude<keyof typeof kinds, 'disabled'>;
-  /** `tall` is for a screen's one main action; `pill` sits in a header or beside a heading. */
-  shape?: 'regular' | 'tall' | 'pill';
+  /** `tall` is a screen's one main action, `pill` sits beside a heading, and `half` shares a row. */
+  shape?: 'regular' | 'tall' | 'pill' | 'half';
   busy?: boolean;
   disabled?: boolean;
 }
@@ -64,5 +64,6 @@ const useStyles = themedStyles(() => ({
     borderWidth: 2,
   },
   tall: {minHeight: TALL_TARGET},
+  half: {flexGrow: 1, minWidth: '45%', maxWidth: '100%', paddingHorizontal: space.s},
   pill: {borderRadius: radius.round, paddingVertical: space.xs, maxWidth: '100%'},
 }));

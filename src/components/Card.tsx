@@ -7,12 +7,15 @@ interface Props {
   title?: string;
   /** A few words opposite the title, such as "2 of 3". */
   aside?: string;
+  /** For a row of a list. */
+  dense?: boolean;
   children: ReactNode;
 }
 
-export function Card({title, aside, children}: Props) {
+export function Card({title, aside, dense, children}: Props) {
+  const styles = useStyles();
   return (
-    <Column style={useStyles().card}>
+    <Column style={[styles.card, dense && styles.dense]}>
       {title && (
         <Row spread gap="xs">
           <Heading>{title}</Heading>
@@ -26,4 +29,5 @@ export function Card({title, aside, children}: Props) {
 
 const useStyles = themedStyles(({colors}) => ({
   card: {backgroundColor: colors.card, borderRadius: radius.large, padding: space.l, ...softShadow},
+  dense: {gap: space.s, paddingVertical: space.m},
 }));

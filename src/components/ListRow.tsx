@@ -14,10 +14,12 @@ interface Props {
   /** A picture. It gives way to large text. */
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** What `trailing` shows, for screen readers. */
+  state?: string;
   onPress?(): void;
 }
 
-export function ListRow({title, detail, detailTint, leading, trailing, onPress}: Props) {
+export function ListRow({title, detail, detailTint, leading, trailing, state, onPress}: Props) {
   const content = (
     <Row style={styles.row}>
       {!useLargeText() && leading}
@@ -33,7 +35,7 @@ export function ListRow({title, detail, detailTint, leading, trailing, onPress}:
     </Row>
   );
   return onPress ? (
-    <Tappable name={detail ? `${title}, ${detail}` : title} onPress={onPress}>
+    <Tappable name={[title, detail, state].filter(Boolean).join(', ')} onPress={onPress}>
       {content}
     </Tappable>
   ) : (

@@ -1,5 +1,6 @@
 import {createContext, useContext, useEffect, useMemo, useState, type ReactNode} from 'react';
-import {liveRoster} from '../services/teams/teams';
+import {findMember, type Roster} from '@rallykin/core';
+import {liveMemberRow, liveRoster} from '../services/teams/teams';
 import {useAccount} from './Account';
 import {useLive} from './hooks';
 
@@ -39,4 +40,10 @@ export function useRoster(teamId: string) {
     pins.pinNewcomers(members ?? []);
   }, [pins, members]);
   return roster;
+}
+
+/** Also finds someone who has left the team. */
+export function useMember(roster: Roster, userId: string) {
+  const active = findMember(roster, userId);
+  return useLive(active ? null : liveMemberRow(roster.team.id, userId)).value ?? active;
 }

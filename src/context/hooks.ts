@@ -24,6 +24,15 @@ export function useLive<T>(live: Live<T> | null): Loadable<T> {
   return {...state, retry: () => live?.retry()};
 }
 
+/** Keeps the last value on screen while a longer page, or the next day's, loads. */
+export function useLastValue<T>({value, error}: LiveState<T>) {
+  const [last, setLast] = useState(value);
+  if (value !== undefined && value !== last) {
+    setLast(value);
+  }
+  return error ? undefined : (value ?? last);
+}
+
 /** Runs one piece of work at a time, and turns its failure into a sentence. */
 export function useAction<Inputs extends unknown[]>(work: (...inputs: Inputs) => Promise<unknown>) {
   const [{busy, error}, setProgress] = useState<{busy: boolean; error?: unknown}>({busy: false});

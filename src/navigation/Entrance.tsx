@@ -1,9 +1,12 @@
 import {AccountContext, useAccount} from '../context/Account';
+import {useAdapters} from '../context/Adapters';
 import {CallsProvider} from '../context/Calls';
-import {useLive} from '../context/hooks';
+import {useLive, useStore} from '../context/hooks';
+import {Housekeeping} from '../context/housekeeping';
 import {CurrentTeamProvider} from '../context/Team';
 import {AcknowledgeAdvice} from '../screens/account/Advice';
 import {NewPhone} from '../screens/account/NewPhone';
+import {Recover} from '../screens/account/Recover';
 import {ResetPassword} from '../screens/account/ResetPassword';
 import {SignUp} from '../screens/account/SignUp';
 import {Starting} from '../screens/account/Starting';
@@ -18,6 +21,7 @@ import {MainFlow} from './MainFlow';
 // Each step follows from the stored account, so a half-finished sign-up resumes where it stopped.
 function NextStep() {
   const {user, keyring, signUpPath} = useAccount();
+  useStore(keyring);
   if (user.adviceAckAt === null) {
     return (
       <Flow key="advice">
@@ -29,6 +33,7 @@ function NextStep() {
     return (
       <Flow key="newPhone">
         <Route name="NewPhone" component={NewPhone} />
+        <Route name="Recover" component={Recover} />
       </Flow>
     );
   }
@@ -44,6 +49,7 @@ function NextStep() {
     <CurrentTeamProvider>
       <CallsProvider>
         <MainFlow />
+        <Housekeeping />
       </CallsProvider>
     </CurrentTeamProvider>
   );
@@ -51,7 +57,8 @@ function NextStep() {
 
 export function Entrance() {
   const userId = useLive(signedInUserId()).value;
-  const account = useLive(userId ? liveAccount(userId) : null);
+  const {media} = useAdapters();
+  const account = useLive(userId ? liveAccount(userId, media) : null);
   if (userId === null) {
     return (
       <Flow>

@@ -7,19 +7,31 @@ import {useSwitchboard} from '../context/Calls';
 import {useStoreField} from '../context/hooks';
 import {useCurrentTeam} from '../context/Team';
 import {Advice} from '../screens/account/Advice';
+import {DeleteAccount} from '../screens/account/DeleteAccount';
 import {EditName} from '../screens/account/EditName';
+import {Privacy} from '../screens/account/Privacy';
 import {Profile} from '../screens/account/Profile';
+import {Recover} from '../screens/account/Recover';
+import {RecoveryCode} from '../screens/account/RecoveryCode';
 import {TherapistRegistration} from '../screens/account/TherapistRegistration';
 import {Call} from '../screens/call/Call';
 import {CameraTest} from '../screens/call/CameraTest';
+import {WriteEntry} from '../screens/journal/WriteEntry';
+import {ExerciseEditor} from '../screens/library/ExerciseEditor';
+import {ChooseExercise} from '../screens/library/Library';
 import {Conversation} from '../screens/messages/Conversation';
-import {AddPatient} from '../screens/patients/AddPatient';
 import {PatientDetail} from '../screens/patients/PatientDetail';
+import {AddPatient, CorrectPatient} from '../screens/patients/PatientForm';
+import {Item} from '../screens/program/Item';
+import {ChangeItem, Prescribe} from '../screens/program/Prescribe';
 import {EnterCode} from '../screens/team/EnterCode';
 import {InviteCode} from '../screens/team/InviteCode';
 import {InviteTherapist} from '../screens/team/InviteTherapist';
 import {Member} from '../screens/team/Member';
 import {SwitchTeam} from '../screens/team/SwitchTeam';
+import {LogExercise} from '../screens/today/LogExercise';
+import {Notices} from '../screens/today/Notices';
+import {Week} from '../screens/today/Week';
 import {LookScope} from '../theme';
 import type {StackRoutes} from '../types/routes';
 import {Flow, Route} from './Flow';
@@ -72,14 +84,28 @@ export function MainFlow() {
         <Route name="Profile" component={Profile} />
         <Route name="EditName" component={EditName} />
         <Route name="Advice" component={Advice} />
+        <Route name="Privacy" component={Privacy} />
+        <Route name="RecoveryCode" component={RecoveryCode} />
+        <Route name="Recover" component={Recover} />
+        <Route name="DeleteAccount" component={DeleteAccount} />
         <Route name="TherapistRegistration" component={TherapistRegistration} />
         <Route name="EnterCode" component={EnterCode} />
         <Route name="AddPatient" component={AddPatient} />
+        <Route name="CorrectPatient" component={CorrectPatient} />
         <Route name="PatientDetail" component={PatientDetail} />
         <Route name="InviteTherapist" component={InviteTherapist} />
         <Route name="InviteCode" component={InviteCode} />
         <Route name="Member" component={Member} />
         <Route name="Conversation" component={Conversation} />
+        <Route name="ExerciseEditor" component={ExerciseEditor} />
+        <Route name="ChooseExercise" component={ChooseExercise} />
+        <Route name="Prescribe" component={Prescribe} />
+        <Route name="Item" component={Item} />
+        <Route name="ChangeItem" component={ChangeItem} />
+        <Route name="LogExercise" component={LogExercise} />
+        <Route name="Week" component={Week} />
+        <Route name="Notices" component={Notices} />
+        <Route name="WriteEntry" component={WriteEntry} />
         {/* The two cannot share the camera, so a call closes the test. */}
         {hasCall ? (
           <Route

@@ -1,5 +1,5 @@
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
-import type {OpenInvite} from '@rallykin/core';
+import type {Exercise, OpenInvite, Team, TherapistProfile} from '@rallykin/core';
 
 export type SignUpPath = 'therapist' | 'invite';
 
@@ -10,21 +10,36 @@ export type StackRoutes = {
 
   AcknowledgeAdvice: undefined;
   NewPhone: undefined;
-  TherapistRegistration: undefined;
+  Recover: undefined;
+  TherapistRegistration: {profile: TherapistProfile} | undefined;
   EnterCode: undefined;
 
   Home: undefined;
   SwitchTeam: undefined;
   Profile: undefined;
   EditName: undefined;
+  RecoveryCode: undefined;
+  Privacy: undefined;
+  DeleteAccount: undefined;
   Advice: undefined;
 
   AddPatient: undefined;
+  CorrectPatient: {teamId: string; team: Team};
   PatientDetail: {teamId: string};
   InviteTherapist: {teamId: string};
   InviteCode: {invite: OpenInvite; patientName: string};
   Member: {teamId: string; userId: string};
   Conversation: {teamId: string; conversationId: string};
+
+  ExerciseEditor: {exercise?: Exercise};
+  ChooseExercise: {teamId: string};
+  Prescribe: {teamId: string; exerciseId: string};
+  Item: {teamId: string; itemId: string};
+  ChangeItem: {teamId: string; itemId: string};
+  LogExercise: {teamId: string; itemId: string; day: string};
+  Week: {teamId: string};
+  Notices: {teamId: string};
+  WriteEntry: {teamId: string; entryId?: string};
 
   Call: undefined;
   CameraTest: undefined;
@@ -32,6 +47,9 @@ export type StackRoutes = {
 
 export type TabRoutes = {
   Patients: undefined;
+  Library: undefined;
+  Today: undefined;
+  Journal: undefined;
   Team: undefined;
   Messages: undefined;
   ProfileTab: undefined;

@@ -27,8 +27,7 @@ test('3: a new user redeems a code, and Patient home opens with their name', asy
   await enterCode(phone, ` ${code.slice(0, 4)}-${code.slice(4)} `.toLowerCase());
   await sees(phone, 'Are you Siân Bevan?', 'Patient');
   await phone.tap('Accept');
-  await expect(phone.control('Team')).toBeVisible();
-  await sees(phone, /Siân/);
+  await sees(phone, /^Good \w+, Siân$/, 'Today’s exercises');
 });
 
 test('4: with three family members, the invite button is disabled with the limit message', async ({
@@ -43,7 +42,7 @@ test('4: with three family members, the invite button is disabled with the limit
 test('5: inviting a second physiotherapist is refused', async ({phoneOf}) => {
   const {anita, teamId} = await newTeam();
   const phone = await phoneOf(anita);
-  await phone.tap(/^Martin O’Neill/, 'Invite a colleague', /^Physiotherapy/, 'Make a code');
+  await phone.tap(/^Martin O’Neill/, 'Team', 'Invite a colleague', /^Physiotherapy/, 'Make a code');
   await sees(phone, 'This team already has a therapist in that discipline.');
   const invites = await storedIn('invites', 'teamId', '==', teamId);
   expect(invites.map(({offeredRole}) => offeredRole)).toEqual(['patient']);

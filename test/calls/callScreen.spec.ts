@@ -54,15 +54,13 @@ test('upright and in landscape, tiles do not overlap, and the patient is largest
       await expect(anita.control(control)).toBeInViewport({ratio: 1});
     }
     await expect(async () => {
-      const views = await anita.page
-        .locator('video')
-        .evaluateAll(videos =>
-          videos.map(video => ({
-            ...video.getBoundingClientRect().toJSON(),
-            fit: video.style.objectFit,
-            stream: video.srcObject.id,
-          })),
-        );
+      const views = await anita.page.locator('video').evaluateAll(videos =>
+        videos.map(video => ({
+          ...video.getBoundingClientRect().toJSON(),
+          fit: video.style.objectFit,
+          stream: video.srcObject.id,
+        })),
+      );
       const overlap = (a, b) =>
         a !== b && a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
       expect(views.map(({fit}) => fit)).toEqual(['contain', 'cover', 'cover']);

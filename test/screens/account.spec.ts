@@ -47,7 +47,7 @@ test('entering a code', async ({phoneOf}) => {
   await picture(phone, 'code-for-patient', 'Are you Siân Bevan?');
   await phone.tap('No, that is not me');
   await enterCode(phone, (await invite(martin, teamId)).code);
-  await picture(phone, 'code-for-family', 'Join the team of');
+  await picture(phone, 'code-for-family', 'Join Martin O’Neill’s team?');
 });
 
 test('profile', async ({phoneOf}) => {
@@ -62,11 +62,21 @@ test('profile', async ({phoneOf}) => {
   await picture(martin, 'profile-name', 'Everyone in your team sees this');
   await martin.tap('Back', 'Clinical advice notice');
   await picture(martin, 'profile-advice', 'Keep asking your clinician');
+  await martin.tap('Back', 'What is encrypted');
+  await picture(martin, 'profile-privacy', 'Not end-to-end encrypted');
+  await martin.tap('Back', 'My recovery code');
+  await picture(martin, 'profile-recovery-code', 'It opens your messages');
+  await martin.tap('Back', 'Delete my account');
+  await picture(martin, 'profile-delete', 'What goes');
 });
 
 test('a new phone', async ({phoneOf}) => {
   const phone = await phoneOf(withoutKey((await newTeam()).martin));
   await picture(phone, 'account-new-phone', 'Is this a new phone?');
-  await phone.tap('Use this phone instead');
+  await phone.tap('Enter my recovery code');
+  await phone.fill({'Recovery code': 'ABCD EFGH JKMN PQRS TUVW XYZ2'});
+  await phone.tap('Unlock');
+  await picture(phone, 'account-recover', 'not this account’s recovery code');
+  await phone.tap('Back', 'Use this phone instead');
   await picture(phone, 'account-new-phone-confirm', 'Move to this phone?');
 });

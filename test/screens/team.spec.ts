@@ -16,6 +16,15 @@ test('a therapist’s first patient', async ({phoneOf}) => {
   await phone.tap('Save');
   await picture(phone, 'team-invite-code', 'For Maximiliana', AT_WORK);
   await phone.tap('Done', /^Maximiliana/);
+  await picture(phone, 'program-empty', 'No exercises prescribed', AT_WORK);
+  await phone.tap('Journal');
+  await picture(phone, 'journal-no-points', 'Not joined yet', AT_WORK);
+  await phone.tap('Team');
+  await picture(phone, 'team-open-invites', 'Revoke', AT_WORK);
+  await phone.tap('Correct details');
+  await phone.fill({'Primary condition (optional)': 'parkinsons'});
+  await picture(phone, 'patients-correct-condition', 'World Health Organization', AT_WORK);
+  await phone.tap('Back');
   await picture(phone, 'team-not-joined-long-name', 'New patient code', AT_WORK);
   await phone.tap('Invite a colleague', /^Speech/);
   await picture(phone, 'team-invite-therapist', 'Which discipline?', AT_WORK);

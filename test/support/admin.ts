@@ -1,12 +1,6 @@
-import {initializeApp} from 'firebase-admin/app';
-import {getFirestore} from 'firebase-admin/firestore';
-import {firestoreEmulator, PROJECT_ID} from '../../dev/emulatorSettings';
+import {admin} from '../../dev/seed/admin';
 
-process.env.FIRESTORE_EMULATOR_HOST = `${firestoreEmulator.host}:${firestoreEmulator.port}`;
-process.env.METADATA_SERVER_DETECTION = 'none';
-
-/** The database as its administrator sees it, past all rules. */
-export const admin = getFirestore(initializeApp({projectId: PROJECT_ID}));
+export {admin};
 
 export const stored = async path => (await admin.doc(path).get()).data();
 

@@ -19,7 +19,7 @@ registerApp(device.settings.unconfigured ? blankSettings : emulatorSettings, bac
     device.change({login: undefined});
     signInWithEmailAndPassword(backend.auth, login.email, login.password);
   }
-  const adapters = phoneAdapters();
+  const adapters = phoneAdapters(backend);
   return device.settings.transport === 'loopback' ? {...adapters, calls: loopbackCalls} : adapters;
 });
 

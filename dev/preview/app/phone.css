@@ -21,6 +21,7 @@ body,
   scrollbar-width: none;
 }
 
-select {
+select,
+svg text {
   font-family: Roboto, sans-serif !important;
 }

@@ -19,3 +19,7 @@ export async function setGenericPassword(_: string, password: string, {service}:
   localStorage.setItem(`keychain/${service}`, password);
   return {service};
 }
+
+export async function resetGenericPassword({service}: Options) {
+  localStorage.removeItem(`keychain/${service}`);
+}

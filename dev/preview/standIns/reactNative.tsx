@@ -1,6 +1,7 @@
 import {useSyncExternalStore} from 'react';
 import * as web from 'react-native-web';
 import {device, logged} from '../device';
+import {useObjectUrl} from './files/viewers';
 import {inCallManagerModule} from './inCallManager';
 import {isAllowed} from './permissions';
 import {VideoElement} from './webrtc/VideoElement';
@@ -38,7 +39,7 @@ export const BackHandler = {
     device.events.addListener(event, listener),
 };
 
-export const Linking = {...web.Linking, openSettings: logged('openSettings')};
+export const Linking = {openURL: logged('openURL'), openSettings: logged('openSettings')};
 export const Vibration = {vibrate: logged('vibrate'), cancel: logged('stopVibrating')};
 export const AccessibilityInfo = {announceForAccessibility: logged('announce')};
 
@@ -69,8 +70,12 @@ function useScaled({style, allowFontScaling = true, maxFontSizeMultiplier}: web.
 export const Text = (props: web.TextProps) => <web.Text {...props} style={useScaled(props)} />;
 
 export const TextInput = (props: web.TextInputProps) => (
-  <web.TextInput {...props} style={useScaled(props as web.TextProps)} />
+  <web.TextInput numberOfLines={1} {...props} style={useScaled(props as web.TextProps)} />
 );
+
+export function Image({source, ...image}: web.ImageProps) {
+  return <web.Image {...image} source={{uri: useObjectUrl((source as {uri: string}).uri)}} />;
+}
 
 export const useWindowDimensions = () => ({
   ...web.useWindowDimensions(),

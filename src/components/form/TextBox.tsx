@@ -1,6 +1,6 @@
 import {useState, type ReactNode, type Ref} from 'react';
 import {TextInput, type TextInputProps} from 'react-native';
-import {themedStyles, useLook} from '../../theme';
+import {space, themedStyles, useLook} from '../../theme';
 import {Icon, type IconName} from '../Icon';
 import {useLargeText} from '../useLargeText';
 import {FieldBox} from './Labelled';
@@ -27,7 +27,7 @@ export function TextBox({label, icon, invalid, trailing, style, ...input}: TextB
         placeholderTextColor={colors.placeholder}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
-        style={[styles.input, style]}
+        style={[styles.input, input.multiline && styles.multiline, style]}
         {...input}
       />
       {trailing}
@@ -46,4 +46,5 @@ const useStyles = themedStyles(({colors, target, text}) => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  multiline: {minHeight: 120, paddingVertical: space.m, textAlignVertical: 'top'},
 }));

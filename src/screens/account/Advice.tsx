@@ -4,6 +4,9 @@ import {useAction} from '../../context/hooks';
 import {acknowledgeAdvice} from '../../services/account/account';
 import {SetUpBar} from './SetUpBar';
 
+export const NOT_WATCHED_LIVE =
+  'Nobody watches this app live. In an emergency, call the emergency services.';
+
 const AdviceNotice = () => (
   <>
     <Explanation icon="medkit" title="Keep asking your clinician" />
@@ -13,11 +16,7 @@ const AdviceNotice = () => (
         text="Seek a doctor’s or clinician’s advice as well as using this app."
       />
       <Point icon="help-circle" text="Ask them before you make any medical decision." />
-      <Point
-        icon="call"
-        tint="warning"
-        text="Nobody watches this app live. In an emergency, call the emergency services."
-      />
+      <Point icon="call" tint="warning" text={NOT_WATCHED_LIVE} />
     </Card>
   </>
 );

@@ -2,25 +2,42 @@ import {useState} from 'react';
 import {Button, Card, ConfirmDialog, Explanation, Point, Screen} from '../../components';
 import {useAccount} from '../../context/Account';
 import {moveAccountToThisPhone} from '../../services/account/account';
+import type {RouteProps} from '../../types/routes';
 import {SetUpBar} from './SetUpBar';
 
-export function NewPhone() {
+export function NewPhone({navigation}: RouteProps<'NewPhone'>) {
   const account = useAccount();
   const [asking, setAsking] = useState(false);
   return (
     <Screen
       header={<SetUpBar />}
       actions={
-        <Button label="Use this phone instead" shape="tall" onPress={() => setAsking(true)} />
+        <>
+          <Button
+            label="Enter my recovery code"
+            icon="key"
+            shape="tall"
+            onPress={() => navigation.navigate('Recover')}
+          />
+          <Button label="Use this phone instead" kind="outlined" onPress={() => setAsking(true)} />
+        </>
       }>
       <Explanation
         icon="phone-portrait"
         title="Is this a new phone?"
-        text="Your private key is on another phone. This one does not have it."
+        text="Your recovery code brings everything here."
       />
-      <Card title="If you use this phone instead">
-        <Point icon="people" tint="success" text="You keep your teams, and can call them." />
-        <Point icon="lock-closed" tint="warning" text="Your old messages cannot be read here." />
+      <Card title="Without the code">
+        <Point
+          icon="people"
+          tint="success"
+          text="You can still call, write, and open your team’s files."
+        />
+        <Point
+          icon="lock-closed"
+          tint="warning"
+          text={`Your old messages${account.user.role === 'therapist' ? ' and library files' : ''} stay locked.`}
+        />
       </Card>
       {asking && (
         <ConfirmDialog

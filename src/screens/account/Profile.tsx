@@ -1,11 +1,12 @@
 import {useState} from 'react';
 import {useNavigation} from '@react-navigation/native';
-import {settingLabels} from '@rallykin/core';
+import {counted, settingLabels} from '@rallykin/core';
 import {
   AppText,
   BackBar,
   BrandBar,
   Button,
+  Callout,
   Card,
   ConfirmDialog,
   IconDisc,
@@ -14,21 +15,28 @@ import {
   Screen,
   SeatBadge,
 } from '../../components';
-import {useAccount} from '../../context/Account';
-import {useLive} from '../../context/hooks';
+import {useAccount, useUnsent} from '../../context/Account';
+import {useLive, useStore} from '../../context/hooks';
 import {liveTherapistProfile} from '../../services/account/account';
-import {signOut} from '../../services/account/signIn';
+import {signOutAndTidy} from '../../services/account/leaving';
+import {liveBackups} from '../../services/keys/recovery';
 
 const links = [
   {route: 'EditName', icon: 'pencil', title: 'Change my name'},
   {route: 'CameraTest', icon: 'videocam', title: 'Test my camera and sound'},
   {route: 'EnterCode', icon: 'ticket', title: 'Enter a code'},
   {route: 'Advice', icon: 'medkit', title: 'Clinical advice notice'},
+  {route: 'Privacy', icon: 'lock-closed', title: 'What is encrypted'},
+  {route: 'RecoveryCode', icon: 'key', title: 'My recovery code'},
 ] as const;
 
 function ProfileCards() {
   const navigation = useNavigation();
-  const {user} = useAccount();
+  const account = useAccount();
+  const {user, keyring} = account;
+  const unsentCount = useUnsent().length;
+  const backups = useLive(liveBackups(user.id)).value;
+  useStore(keyring);
   const profile = useLive(user.role === 'therapist' ? liveTherapistProfile(user.id) : null).value;
   const [signingOut, setSigningOut] = useState(false);
   return (
@@ -45,6 +53,7 @@ function ProfileCards() {
             leading={<IconDisc icon="ribbon" />}
             title={`${profile.regBody} ${profile.regNumber}`}
             detail={`${settingLabels[profile.setting]} · Self-declared`}
+            onPress={() => navigation.navigate('TherapistRegistration', {profile})}
           />
         )}
       </Card>
@@ -57,6 +66,18 @@ function ProfileCards() {
             onPress={() => navigation.navigate(route)}
           />
         ))}
+        {backups?.some(({publicKey}) => !keyring.holds(publicKey)) && (
+          <ListRow
+            title="Enter an earlier recovery code"
+            leading={<IconDisc icon="lock-open" />}
+            onPress={() => navigation.navigate('Recover')}
+          />
+        )}
+        <ListRow
+          title="Delete my account"
+          leading={<IconDisc icon="trash" tint="danger" />}
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
       </Card>
       <Button
         label="Sign out"
@@ -69,9 +90,15 @@ function ProfileCards() {
           title="Sign out?"
           text="Calls will not ring here. You will need your password to come back."
           confirmLabel="Yes, sign out"
-          onConfirm={signOut}
-          onClose={() => setSigningOut(false)}
-        />
+          onConfirm={() => signOutAndTidy(account)}
+          onClose={() => setSigningOut(false)}>
+          {unsentCount > 0 && (
+            <Callout
+              tone="warning"
+              text={`${counted(unsentCount, 'thing is', 'things are')} not sent yet. Sending carries on when you next sign in on this phone.`}
+            />
+          )}
+        </ConfirmDialog>
       )}
     </>
   );

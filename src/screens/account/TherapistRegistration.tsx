@@ -7,8 +7,7 @@ import {
   Screen,
   SelectField,
   TextField,
-  useCheckedForm,
-  useDraft,
+  useDraftedForm,
 } from '../../components';
 import {useAccount} from '../../context/Account';
 import {registerTherapist} from '../../services/account/account';
@@ -18,24 +17,31 @@ import {SetUpOrBackBar} from './SetUpBar';
 
 const disciplineLabels = Object.fromEntries(DISCIPLINES.map(id => [id, disciplineFacts[id].label]));
 
-export function TherapistRegistration({navigation}: RouteProps<'TherapistRegistration'>) {
+export function TherapistRegistration({navigation, route}: RouteProps<'TherapistRegistration'>) {
+  const profile = route.params?.profile;
   const {displayName, role} = useAccount().user;
-  const form = useCheckedForm(
+  const form = useDraftedForm(
+    'registration',
     therapistRegistration,
-    {displayName, regBody: 'HCPC'},
+    {displayName, regBody: 'HCPC', ...profile},
     async clean => {
       await registerTherapist(clean);
-      dropDraft();
+
       if (role) {
         navigation.goBack();
       }
     },
   );
-  const dropDraft = useDraft('registration', form);
+
   const {control} = form;
   const actions = (
     <>
-      <Button label="Register" shape="tall" busy={form.busy} onPress={form.submit} />
+      <Button
+        label={profile ? 'Save' : 'Register'}
+        shape="tall"
+        busy={form.busy}
+        onPress={form.submit}
+      />
       {!navigation.canGoBack() && (
         <Button
           label="I am not a therapist"
@@ -50,13 +56,15 @@ export function TherapistRegistration({navigation}: RouteProps<'TherapistRegistr
       <Screen header={<SetUpOrBackBar title="Therapist registration" />} actions={actions}>
         <Card title="About your practice">
           <NameField control={control} name="displayName" label="Your name" autoComplete="name" />
-          <SelectField
-            control={control}
-            name="discipline"
-            label="Discipline"
-            hint="This cannot be changed later."
-            options={disciplineLabels}
-          />
+          {!profile && (
+            <SelectField
+              control={control}
+              name="discipline"
+              label="Discipline"
+              hint="This cannot be changed later."
+              options={disciplineLabels}
+            />
+          )}
           <TextField control={control} name="regBody" label="Registration body" icon="ribbon" />
           <TextField
             control={control}

@@ -24,6 +24,8 @@ export function eventWords(
       };
     case 'left':
       return {icon: 'exit', headline: `${event.name} left the team`};
+    case 'patientLeft':
+      return {icon: 'archive', headline: 'Patient left'};
     case 'removed':
       return {icon: 'person-remove', headline: `${firstName(event.byName)} removed ${event.name}`};
     case 'call': {

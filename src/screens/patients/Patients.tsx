@@ -1,46 +1,59 @@
-import {useMemo} from 'react';
+import {useMemo, useState} from 'react';
 import {useNavigation} from '@react-navigation/native';
-import {counted, type Team} from '@rallykin/core';
+import {dayAt, foldForSearch, matchesSearch, type Team} from '@rallykin/core';
 import {
-  Avatar,
-  Badge,
   Button,
   Card,
   EmptyBox,
   Heading,
   HeroPanel,
-  ListRow,
   ListScreen,
   Nameplate,
   NotLoaded,
   Row,
+  SearchBox,
   SeatBadge,
 } from '../../components';
 import {useAccount} from '../../context/Account';
 import {useLive} from '../../context/hooks';
+import {useClock} from '../../context/Rehab';
 import {useCurrentTeam} from '../../context/Team';
 import {liveTherapistProfile} from '../../services/account/account';
-import {liveTeams} from '../../services/teams/teams';
+import {liveSummaries, liveTeams} from '../../services/teams/teams';
 import {OpenCallCards} from '../call/OpenCallCards';
 import {HomeBar} from '../team/HomeBar';
+import {PatientCard} from './PatientCard';
 
-function PatientCard({team}: {team: Team}) {
-  const navigation = useNavigation();
-  return (
-    <Card>
-      <ListRow
-        leading={<Avatar name={team.patientName} />}
-        title={team.patientName}
-        detail={team.conditionTitle}
-        onPress={() => navigation.navigate('PatientDetail', {teamId: team.id})}
-      />
-      {team.patientUserId ? (
-        <Badge icon="people" label={counted(team.memberIds.length, 'person', 'people')} />
-      ) : (
-        <Badge icon="time" tint="warning" label="Not joined yet" />
-      )}
-    </Card>
+/** By name, with those who have left at the end. */
+const inListOrder = (teams: Team[]) =>
+  teams
+    .map(team => ({team, place: `${team.status} ${foldForSearch(team.patientName)}`}))
+    .sort((a, b) => (a.place < b.place ? -1 : 1))
+    .map(({team}) => team);
+
+function useCaseload() {
+  const {id, seats} = useAccount().user;
+  const now = useClock();
+  const teams = useLive(liveTeams(id));
+  // Firestore answers its queries together, so asking for these first would hold back the names.
+  const allSummaries = useLive(teams.value ? liveSummaries(id) : null).value;
+  const caseload = useMemo(
+    () =>
+      teams.value && inListOrder(teams.value.filter(team => seats[team.id]?.role === 'therapist')),
+    [teams.value, seats],
   );
+  const summaries = useMemo(
+    () => new Map(allSummaries?.map(summary => [summary.id, summary])),
+    [allSummaries],
+  );
+  const loggedToday = useMemo(() => {
+    const zones = [...new Set(caseload?.map(({timeZone}) => timeZone))];
+    const todays = new Map(zones.map(zone => [zone, dayAt(now, zone)]));
+    return caseload?.filter(
+      team => summaries.get(team.id)?.lastJournalDay === todays.get(team.timeZone),
+    ).length;
+  }, [caseload, summaries, now]);
+  return {teams, caseload, summaries, loggedToday: allSummaries && loggedToday, now};
 }
 
 export function Patients() {
@@ -48,17 +61,13 @@ export function Patients() {
   const {user} = useAccount();
   const {personalTeamIds} = useCurrentTeam();
   const profile = useLive(liveTherapistProfile(user.id)).value;
-  const teams = useLive(liveTeams(user.id));
-  const caseload = useMemo(
-    () =>
-      teams.value
-        ?.filter(({id}) => !personalTeamIds.includes(id))
-        .sort((a, b) => a.patientName.localeCompare(b.patientName)),
-    [teams.value, personalTeamIds],
-  );
+  const {teams, caseload, summaries, loggedToday, now} = useCaseload();
+  const [search, setSearch] = useState('');
+  const shown = caseload?.filter(team => !search || matchesSearch(team.patientName, search)) ?? [];
+  const activeCount = caseload?.filter(({status}) => status === 'active').length;
   const figures = [
-    {value: caseload?.length ?? '–', label: caseload?.length === 1 ? 'patient' : 'patients'},
-    {value: caseload?.filter(team => !team.patientUserId).length ?? '–', label: 'yet to join'},
+    {value: activeCount ?? '–', label: activeCount === 1 ? 'patient' : 'patients'},
+    {value: loggedToday ?? '–', label: 'logged today'},
   ];
   return (
     <ListScreen
@@ -71,8 +80,8 @@ export function Patients() {
           </Nameplate>
         </HeroPanel>
       }
-      items={caseload ?? []}
-      rowFor={team => <PatientCard team={team} />}>
+      items={shown}
+      rowFor={team => <PatientCard team={team} summary={summaries.get(team.id)} now={now} />}>
       <OpenCallCards />
       {personalTeamIds.length > 0 && (
         <Button
@@ -95,13 +104,24 @@ export function Patients() {
         />
       </Row>
       {!caseload && <NotLoaded {...teams} />}
-      {caseload?.length === 0 && (
+      {Boolean(caseload?.length) && (
+        <SearchBox label="Search by name" value={search} onChange={setSearch} />
+      )}
+      {caseload && shown.length === 0 && (
         <Card>
-          <EmptyBox
-            icon="people"
-            title="No patients yet – Add patient"
-            text="Each patient gets a team, and a code to join it with."
-          />
+          {search ? (
+            <EmptyBox
+              icon="search"
+              title="No patient has that name"
+              text="Check the spelling, or clear the search."
+            />
+          ) : (
+            <EmptyBox
+              icon="people"
+              title="No patients yet – Add patient"
+              text="Each patient gets a team, and a code to join it with."
+            />
+          )}
         </Card>
       )}
     </ListScreen>

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {StyleSheet} from 'react-native';
 import {requests} from '@rallykin/core';
 import {
   Button,
@@ -7,7 +6,7 @@ import {
   Explanation,
   Problem,
   Screen,
-  TextField,
+  CodeField,
   useCheckedForm,
 } from '../../components';
 import {refusalIn} from '../../services/backend/problems';
@@ -48,22 +47,14 @@ export function EnterCode({navigation}: RouteProps<'EnterCode'>) {
     <Screen header={<SetUpOrBackBar title="Join a team" />} actions={actions}>
       <Explanation icon="ticket" title="Enter your code" text="It has 8 letters and numbers." />
       <Card>
-        <TextField
+        <CodeField
           control={form.control}
           name="code"
           label="Invite code"
-          autoCapitalize="characters"
-          autoComplete="off"
-          autoCorrect={false}
           onSubmitEditing={form.submit}
-          style={styles.code}
         />
         <Problem text={form.problem} />
       </Card>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  code: {minHeight: 72, fontSize: 26, fontWeight: '700', letterSpacing: 3, textAlign: 'center'},
-});

@@ -1,7 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
-import {AppText, Avatar, BrandBar, Icon, Row, Tappable} from '../../components';
+import {AppText, Avatar, BrandBar, CountDot, Icon, Row, Tappable} from '../../components';
 import {useAccount} from '../../context/Account';
 import {useLive} from '../../context/hooks';
+import {useNotices} from '../../context/Inbox';
 import {useCurrentTeam} from '../../context/Team';
 import {liveTeam} from '../../services/teams/teams';
 import {space, themedStyles} from '../../theme';
@@ -35,6 +36,20 @@ function TeamBanner({teamId}: {teamId: string}) {
   );
 }
 
+function Bell({teamId}: {teamId: string}) {
+  const navigation = useNavigation();
+  const count = useNotices(teamId).unread.length;
+  return (
+    <Tappable
+      name={count > 0 ? `Program changes, ${count} new` : 'Program changes'}
+      onPress={() => navigation.navigate('Notices', {teamId})}
+      style={useStyles().bell}>
+      <Icon name="notifications-outline" color="onBrand" size={28} />
+      <CountDot count={count} />
+    </Tappable>
+  );
+}
+
 /** The header of every tab. Patients and family reach Profile from it. */
 export function HomeBar() {
   const styles = useStyles();
@@ -44,6 +59,7 @@ export function HomeBar() {
   return (
     <>
       <BrandBar>
+        {teamId && <Bell teamId={teamId} />}
         {teamId && (
           <Tappable
             name="Profile"
@@ -66,5 +82,6 @@ const useStyles = themedStyles(({colors}) => ({
     backgroundColor: colors.brandDeep,
   },
   words: {flex: 1},
+  bell: {alignItems: 'center'},
   profile: {alignItems: 'flex-end'},
 }));

@@ -13,6 +13,7 @@ import {
   BackBar,
   Button,
   Card,
+  ChoiceRow,
   ConfirmDialog,
   EmptyBox,
   IconDisc,
@@ -61,8 +62,9 @@ function Contact({member}: {member: TeamMember}) {
 function Removal({member, isSelf}: {member: TeamMember; isSelf: boolean}) {
   const navigation = useNavigation();
   const [asking, setAsking] = useState(false);
+  const [endItems, setEndItems] = useState(false);
   const remove = async () => {
-    await removeMember(member);
+    await removeMember(member, endItems);
     if (!isSelf) {
       toast(`${member.displayName} was removed`);
       navigation.goBack();
@@ -82,14 +84,29 @@ function Removal({member, isSelf}: {member: TeamMember; isSelf: boolean}) {
           text={`${isSelf ? 'You' : 'They'} lose access at once, and the team is told. Past messages stay with the team.`}
           confirmLabel={isSelf ? 'Yes, leave' : 'Yes, remove'}
           onConfirm={remove}
-          onClose={() => setAsking(false)}
-        />
+          onClose={() => setAsking(false)}>
+          {isSelf && member.discipline && (
+            <>
+              <ChoiceRow
+                title="Keep my exercises running"
+                detail="They pass to the next therapist"
+                chosen={!endItems}
+                onChoose={() => setEndItems(false)}
+              />
+              <ChoiceRow
+                title="End my exercises"
+                chosen={endItems}
+                onChoose={() => setEndItems(true)}
+              />
+            </>
+          )}
+        </ConfirmDialog>
       )}
     </>
   );
 }
 
-function MemberCards({member, me}: {member: TeamMember; me: TeamMember}) {
+function MemberCards({member, me, isOpen}: {member: TeamMember; me: TeamMember; isOpen: boolean}) {
   const isSelf = member === me;
   return (
     <>
@@ -104,7 +121,7 @@ function MemberCards({member, me}: {member: TeamMember; me: TeamMember}) {
             detail="Self-declared registration"
           />
         )}
-        {!isSelf && <Contact member={member} />}
+        {!isSelf && isOpen && <Contact member={member} />}
       </Card>
       {!removalRefusal(me, member) && <Removal member={member} isSelf={isSelf} />}
       {!isSelf && (
@@ -127,7 +144,7 @@ export function Member({route}: RouteProps<'Member'>) {
         {roster => {
           const [member, me] = [findMember(roster, userId), findMember(roster, ownId)];
           return member && me ? (
-            <MemberCards member={member} me={me} />
+            <MemberCards member={member} me={me} isOpen={roster.team.status === 'active'} />
           ) : (
             <EmptyBox icon="person-remove" title={refusalSentences.memberGone} />
           );

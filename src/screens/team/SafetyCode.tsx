@@ -1,12 +1,10 @@
 import {firstName, type TeamMember} from '@rallykin/core';
-import {AppText, Badge, Button, Callout, Row} from '../../components';
+import {AppText, Badge, Button, Callout, CodeBox} from '../../components';
 import {useAccount} from '../../context/Account';
 import {useStore} from '../../context/hooks';
 import {safetyCode} from '../../services/keys/safetyCode';
-import {radius, space, themedStyles} from '../../theme';
 
 export function SafetyCode({member}: {member: TeamMember}) {
-  const styles = useStyles();
   const {user, pins} = useAccount();
   useStore(pins);
   const groups = safetyCode({userId: user.id, publicKey: user.publicKey}, member);
@@ -16,18 +14,7 @@ export function SafetyCode({member}: {member: TeamMember}) {
         {firstName(member.displayName)} should see the same numbers. Compare them in person or by
         telephone.
       </AppText>
-      <Row accessible testID="safetyCode" gap="none" style={styles.code}>
-        {groups.map((group, index) => (
-          <AppText
-            key={index}
-            variant="heading"
-            centred
-            maxFontSizeMultiplier={1.3}
-            style={styles.group}>
-            {group}
-          </AppText>
-        ))}
-      </Row>
+      <CodeBox testID="safetyCode" groups={groups} />
       {pins.trustIn(member) === 'compared' ? (
         <Badge label="Compared" icon="shield-checkmark" tint="success" centred />
       ) : (
@@ -71,13 +58,3 @@ export function KeyNotices({members}: {members: TeamMember[]}) {
     );
   });
 }
-
-const useStyles = themedStyles(({colors}) => ({
-  code: {
-    flexWrap: 'wrap',
-    padding: space.s,
-    borderRadius: radius.medium,
-    backgroundColor: colors.inset,
-  },
-  group: {width: '33.3%', paddingVertical: space.xs, fontVariant: ['tabular-nums']},
-}));

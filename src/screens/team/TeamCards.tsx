@@ -26,6 +26,7 @@ import {
 import {useAccount} from '../../context/Account';
 import {useAction} from '../../context/hooks';
 import {createInvite} from '../../services/teams/invites';
+import {OpenInvites} from './OpenInvites';
 
 function MemberRows({members}: {members: TeamMember[]}) {
   const navigation = useNavigation();
@@ -123,6 +124,9 @@ export function TeamCards({roster}: {roster: Roster}) {
           <InviteButton roster={roster} role="family" label="Invite family member" />
         )}
       </Card>
+      {me && me.memberRole !== 'family' && team.status === 'active' && (
+        <OpenInvites roster={roster} />
+      )}
     </>
   );
 }

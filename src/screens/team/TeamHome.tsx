@@ -1,4 +1,4 @@
-import {Card, Heading, Loaded, Screen} from '../../components';
+import {Card, Loaded, Screen} from '../../components';
 import {useCurrentTeam, useRoster} from '../../context/Team';
 import {CallButton, teamCall} from '../call/CallButton';
 import {OpenCallCards} from '../call/OpenCallCards';
@@ -14,7 +14,6 @@ export function TeamHome() {
         {roster => (
           <>
             <Card>
-              <Heading centred>The team round {roster.team.patientName}</Heading>
               <CallButton target={teamCall(roster.team)} label="Call the team" />
             </Card>
             <TeamCards roster={roster} />

@@ -1,51 +1,55 @@
-import {serverTimestamp, updateDoc, type UpdateData} from 'firebase/firestore';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {serverTimestamp, updateDoc} from 'firebase/firestore';
 import type {RequestOf, TherapistProfile, User} from '@rallykin/core';
-import type {SignUpPath} from '../../types/routes';
+import type {MediaStore} from '../../types/media';
+import {unawaited} from '../../utils/inTurn';
 import {askServer} from '../backend/askServer';
 import {recordAt} from '../backend/firebase';
 import {Live} from '../backend/Live';
 import {liveRecord} from '../backend/liveRecords';
-import {requireNetwork} from '../backend/network';
-import {withPatience} from '../backend/problems';
+import {confirmed, requireNetwork} from '../backend/network';
+import {PLAIN_FOLDER, remove} from '../files/disk';
+import {FileVault} from '../files/FileVault';
 import {Keyring} from '../keys/Keyring';
 import {PinnedKeys} from '../keys/PinnedKeys';
+import {mirror} from '../offline/mirror';
+import {Outbox} from '../offline/Outbox';
 import {chosenSignUpPath} from './signIn';
 
-interface OnThisPhone {
-  keyring: Keyring;
-  pins: PinnedKeys;
-  signUpPath: SignUpPath;
+export const unsentFiles = ({outbox}: {outbox: Outbox}) =>
+  outbox.get().jobs.flatMap(({files}) => files);
+
+async function openOnThisPhone(userId: string, media: MediaStore) {
+  const [keyring, pins, outbox, signUpPath] = await Promise.all([
+    Keyring.open(userId),
+    PinnedKeys.open(userId),
+    Outbox.open(userId, AsyncStorage),
+    chosenSignUpPath(),
+    // An app that was killed may have left a decrypted file behind.
+    remove(PLAIN_FOLDER),
+  ]);
+  return {keyring, pins, outbox, signUpPath, vault: new FileVault(userId, media)};
 }
 
-export interface Account extends OnThisPhone {
-  user: User;
-}
+export type Account = Awaited<ReturnType<typeof openOnThisPhone>> & {user: User};
 
 export const userRecord = (userId: string) => recordAt<User>(`users/${userId}`);
-
-const onThisPhone = (userId: string) =>
-  Live.shared<OnThisPhone>(`onThisPhone/${userId}`, (emit, fail) => {
-    Promise.all([Keyring.open(userId), PinnedKeys.open(userId), chosenSignUpPath()]).then(
-      ([keyring, pins, signUpPath]) => emit({keyring, pins, signUpPath}),
-      fail,
-    );
-    return () => {};
-  });
 
 async function createAccount(keyring: Keyring) {
   await askServer('createAccount', {publicKey: await keyring.addKeyPair()});
 }
 
 /** A signed-in person's account. It is created here if sign-up has not got that far. */
-export const liveAccount = (userId: string) =>
+export const liveAccount = (userId: string, media: MediaStore) =>
   Live.shared<Account>(`account/${userId}`, (emit, fail) => {
     const parts = Live.joined(`accountParts/${userId}`, () => ({
-      user: liveRecord(userRecord(userId)),
-      local: onThisPhone(userId),
+      user: liveRecord(userRecord(userId), ['own', 'user']),
+      local: Live.fetched(`onThisPhone/${userId}`, () => openOnThisPhone(userId, media)),
     }));
     let hasBeenCreated = false;
     return parts.follow(({user, local}) => {
       if (user) {
+        unawaited(mirror.keepTeams(Object.keys(user.seats)));
         emit({user, ...local});
       } else if (!hasBeenCreated) {
         createAccount(local.keyring).catch(fail);
@@ -55,19 +59,18 @@ export const liveAccount = (userId: string) =>
   });
 
 export const liveTherapistProfile = (userId: string) =>
-  liveRecord(recordAt<TherapistProfile>(`therapistProfiles/${userId}`));
-
-async function changeOwnRecord(userId: string, fields: UpdateData<User>) {
-  requireNetwork();
-  await withPatience(updateDoc(userRecord(userId), fields));
-}
+  liveRecord(recordAt<TherapistProfile>(`therapistProfiles/${userId}`), [
+    'own',
+    'therapistProfile',
+  ]);
 
 export const acknowledgeAdvice = (userId: string) =>
-  changeOwnRecord(userId, {adviceAckAt: serverTimestamp()});
+  confirmed(() => updateDoc(userRecord(userId), {adviceAckAt: serverTimestamp()}));
 
 export const rename = (userId: string, displayName: string) =>
-  changeOwnRecord(userId, {displayName});
+  confirmed(() => updateDoc(userRecord(userId), {displayName}));
 
+/** Also corrects a registration, in all but its discipline. */
 export const registerTherapist = (registration: RequestOf<'registerTherapist'>) =>
   askServer('registerTherapist', registration);
 

@@ -7,10 +7,12 @@ import {
   signOut as signOutOfFirebase,
 } from 'firebase/auth';
 import type {SignUpPath} from '../../types/routes';
+import {unawaited} from '../../utils/inTurn';
 import {backend} from '../backend/firebase';
 import {Live} from '../backend/Live';
 import {requireNetwork} from '../backend/network';
 import {errorCode} from '../backend/problems';
+import {mirror} from '../offline/mirror';
 
 const SIGN_UP_PATH = 'rallykin/v1/signUpPath';
 
@@ -20,9 +22,18 @@ interface Login {
 }
 
 export const signedInUserId = () =>
-  Live.shared<string | null>('auth', emit =>
-    onAuthStateChanged(backend().auth, person => emit(person?.uid ?? null)),
-  );
+  Live.shared<string | null>('auth', emit => {
+    const stop = mirror.resume().then(lastOwnerId => {
+      if (lastOwnerId) {
+        emit(lastOwnerId);
+      }
+      return onAuthStateChanged(backend().auth, person => {
+        unawaited(mirror.belongTo(person?.uid ?? null));
+        emit(person?.uid ?? null);
+      });
+    });
+    return () => unawaited(stop.then(unsubscribe => unsubscribe()));
+  });
 
 export async function signIn({email, password}: Login) {
   requireNetwork();

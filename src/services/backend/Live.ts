@@ -6,7 +6,7 @@ export interface LiveState<T> {
   error: unknown;
 }
 
-type Listen<T> = (emit: (value: T) => void, fail: (error: unknown) => void) => Stop;
+export type Listen<T> = (emit: (value: T) => void, fail: (error: unknown) => void) => Stop;
 
 const byKey = new Map<string, Live<any>>();
 
@@ -22,6 +22,18 @@ export class Live<T> implements Readable<LiveState<T>> {
       byKey.set(key, new Live(key, listen));
     }
     return byKey.get(key)!;
+  }
+
+  /** Has one answer, until it is retried. */
+  static fetched<T>(key: string, fetch: () => Promise<T>) {
+    return Live.shared<T>(key, (emit, fail) => {
+      let isCurrent = true;
+      fetch().then(
+        value => isCurrent && emit(value),
+        error => isCurrent && fail(error),
+      );
+      return () => (isCurrent = false);
+    });
   }
 
   /** Has a value once all of its parts have one. */
@@ -90,6 +102,14 @@ export class Live<T> implements Readable<LiveState<T>> {
       error => this.state.update({value: undefined, error}),
     );
   };
+
+  /** Asks again, unless the first answer is still on its way. */
+  refresh() {
+    const {value, error} = this.get();
+    if (value !== undefined || error) {
+      this.retry();
+    }
+  }
 
   private stop() {
     this.stopListening?.();

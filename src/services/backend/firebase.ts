@@ -8,6 +8,8 @@ import {recordConverter} from '@rallykin/core';
 export interface OperatorSettings {
   firebase: {apiKey: string; projectId: string; appId: string};
   region: string;
+  /** The operator's privacy notice. */
+  privacyUrl?: string;
 }
 
 export function missingSettings({firebase, region}: Partial<OperatorSettings>) {
@@ -20,13 +22,14 @@ export function missingSettings({firebase, region}: Partial<OperatorSettings>) {
   return Object.entries(needed).flatMap(([name, value]) => (value?.trim() ? [] : [name]));
 }
 
-function createBackend({firebase, region}: OperatorSettings) {
+function createBackend({firebase, region, privacyUrl}: OperatorSettings) {
   const app = initializeApp(firebase);
   return {
     app,
     auth: initializeAuth(app, {persistence: getReactNativePersistence(AsyncStorage)}),
     db: getFirestore(app),
     functions: getFunctions(app, region),
+    privacyUrl,
   };
 }
 

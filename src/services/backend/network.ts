@@ -3,7 +3,7 @@ import {disableNetwork, enableNetwork} from 'firebase/firestore';
 import {Store, type Stop} from '@rallykin/core';
 import {onResume} from '../../utils/appState';
 import {backend} from './firebase';
-import {PlainProblem} from './problems';
+import {PATIENCE_MS, PlainProblem, UNREACHABLE} from './problems';
 
 /** `moves` counts arrivals on a new network. */
 export const network = new Store({online: true, moves: 0});
@@ -39,4 +39,15 @@ export function requireNetwork() {
   if (!network.get().online) {
     throw new PlainProblem('Offline. Check your internet connection, then try again.');
   }
+}
+
+/** For a write that a person waits on. Firestore itself would wait for ever. */
+export async function confirmed<T>(write: () => Promise<T>) {
+  requireNetwork();
+  return new Promise<T>((resolve, reject) => {
+    const timer = setTimeout(() => reject(new PlainProblem(UNREACHABLE)), PATIENCE_MS);
+    write()
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer));
+  });
 }

@@ -3,6 +3,9 @@ import {refusalSentences, type RefusalDetails} from '@rallykin/core';
 /** An error whose message is fit to show to a person. */
 export class PlainProblem extends Error {}
 
+/** The server said no, and trying again by itself would not help. */
+export class Refusal extends PlainProblem {}
+
 export const UNREACHABLE =
   'Rallykin cannot be reached. Check your internet connection, then try again.';
 export const PATIENCE_MS = 20_000;
@@ -25,6 +28,8 @@ const sentencesByCode: Record<string, string> = {
   'functions/unavailable': UNREACHABLE,
   'permission-denied': 'You do not have access to this any more.',
   unavailable: UNREACHABLE,
+  // What Firestore's lite SDK calls a request that got no answer.
+  unknown: UNREACHABLE,
 };
 
 export const errorCode = (error: unknown) => (error as {code?: string} | null)?.code ?? '';
@@ -43,12 +48,4 @@ export function sentenceFor(error: unknown): string {
     ? (refusal.problem ?? refusalSentences[refusal.reason])
     : sentencesByCode[errorCode(error)];
   return sentence ?? 'Something went wrong. Please try again.';
-}
-
-/** Firestore waits for ever to confirm a write. A person should not have to. */
-export function withPatience<T>(work: Promise<T>) {
-  return new Promise<T>((resolve, reject) => {
-    const timer = setTimeout(() => reject(new PlainProblem(UNREACHABLE)), PATIENCE_MS);
-    work.then(resolve, reject).finally(() => clearTimeout(timer));
-  });
 }

@@ -1,11 +1,12 @@
 import {v4 as uuid} from 'uuid';
 import {cleanUp, Store, type Stop} from '@rallykin/core';
 import type {CallAdapter, CallTransport} from '../../types/call';
+import {unawaited} from '../../utils/inTurn';
 import {askServer} from '../backend/askServer';
 import {network, requireNetwork} from '../backend/network';
 import {PATIENCE_MS, PlainProblem, sentenceFor, UNREACHABLE, wasDenied} from '../backend/problems';
 import {CallHardware} from './CallHardware';
-import {liveCallScene, turnDown, unawaited, warmWriteStream, type CallScene} from './callRecords';
+import {liveCallScene, turnDown, warmWriteStream, type CallScene} from './callRecords';
 import {CallRoom} from './CallRoom';
 import type {Caller, CallTarget} from './Caller';
 import {FirestoreChannel} from './FirestoreChannel';

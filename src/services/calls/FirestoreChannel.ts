@@ -18,13 +18,14 @@ import {
   type Participant,
 } from '@rallykin/core';
 import type {AddressedSignal, Endpoint, SignalChannel, SignalListener} from '../../types/call';
+import {unawaited} from '../../utils/inTurn';
 import {backend, recordsAt} from '../backend/firebase';
+import {wasDenied} from '../backend/problems';
 import {
   liveCallScene,
   newParticipant,
   participantIn,
   participantRecord,
-  unawaited,
   type CallScene,
 } from './callRecords';
 import type {Caller} from './Caller';

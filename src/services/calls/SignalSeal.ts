@@ -1,7 +1,7 @@
 import {z} from 'zod';
-import {version} from '@rallykin/core';
+import {version, type Sealed} from '@rallykin/core';
 import type {AddressedSignal, Endpoint} from '../../types/call';
-import type {Keyring, Sealed} from '../keys/Keyring';
+import type {KeyPairs} from '../keys/KeyPairs';
 
 export interface StoredSignal extends Sealed {
   v: 1;
@@ -33,7 +33,7 @@ export class SignalSeal {
   constructor(
     private readonly callId: string,
     private readonly self: Endpoint,
-    private readonly keyring: Keyring,
+    private readonly keyring: KeyPairs,
     private readonly ourKey: string,
   ) {}
 

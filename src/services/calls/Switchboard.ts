@@ -11,13 +11,13 @@ import {
   type TeamMember,
 } from '@rallykin/core';
 import type {CallAdapter} from '../../types/call';
+import {unawaited} from '../../utils/inTurn';
 import {askServer} from '../backend/askServer';
 import {
   liveCallScene,
   liveCallSessions,
   participantIn,
   turnDown,
-  unawaited,
   warmWriteStream,
   type CallScene,
 } from './callRecords';

@@ -1,6 +1,7 @@
 import {Platform} from 'react-native';
 import notifee, {AndroidForegroundServiceType, AndroidImportance} from 'react-native-notify-kit';
 import type {Device} from '../../types/call';
+import {takingTurns} from '../../utils/inTurn';
 
 const serviceTypes = {
   camera: AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_CAMERA,
@@ -9,15 +10,12 @@ const serviceTypes = {
 
 const opensTheApp = {smallIcon: 'ic_call', pressAction: {id: 'default'}};
 
-let lastStep = Promise.resolve();
+const inTurn = takingTurns();
 
 // One at a time, so that a stop cannot overtake the start that it undoes.
 function onAndroid(step: () => Promise<unknown>) {
   if (Platform.OS === 'android') {
-    lastStep = lastStep.then(step).then(
-      () => {},
-      error => console.warn('A call notification failed', error),
-    );
+    inTurn(step).catch(error => console.warn('A call notification failed', error));
   }
 }
 

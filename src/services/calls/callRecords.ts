@@ -1,10 +1,11 @@
 import {serverTimestamp, setDoc, updateDoc} from 'firebase/firestore';
 import {v4 as uuid} from 'uuid';
 import type {CallSession, Participant, Roster} from '@rallykin/core';
+import {unawaited} from '../../utils/inTurn';
 import {userRecord} from '../account/account';
 import {recordAt, recordsAt} from '../backend/firebase';
 import {Live} from '../backend/Live';
-import {liveMemberRecord, liveRecords, liveRecordsListing} from '../backend/liveRecords';
+import {liveMemberRecord, liveRecords, recordsListing} from '../backend/liveRecords';
 import {liveRoster} from '../teams/teams';
 
 /** All that the server knows of a live call. */
@@ -15,7 +16,7 @@ export interface CallScene {
 }
 
 export const liveCallSessions = (userId: string) =>
-  liveRecordsListing<CallSession>('callSessions', userId);
+  liveRecords(`calls of ${userId}`, recordsListing<CallSession>('callSessions', userId));
 
 /** Fails with a denial once the call ends, or this person is removed. */
 export const liveCallScene = (callId: string, teamId: string) =>
@@ -44,11 +45,6 @@ export const newParticipant = (userId: string, instance: string, state: Particip
   joinedAt: null,
   seenAt: serverTimestamp(),
 });
-
-/** For writes that only keep others informed. A call that has just ended refuses them. */
-export const unawaited = (write: Promise<unknown>) => {
-  write.catch(() => {});
-};
 
 export function turnDown(callId: string, userId: string, state: 'declined' | 'busy') {
   unawaited(setDoc(participantRecord(callId, userId), newParticipant(userId, uuid(), state)));

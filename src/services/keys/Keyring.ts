@@ -1,31 +1,26 @@
-import {ACCESSIBLE, getGenericPassword, setGenericPassword} from 'react-native-keychain';
+import {
+  ACCESSIBLE,
+  getGenericPassword,
+  resetGenericPassword,
+  setGenericPassword,
+} from 'react-native-keychain';
 import nacl from 'tweetnacl';
 import {z} from 'zod';
 import {version} from '@rallykin/core';
-import {fromBase64, fromJsonBytes, toBase64, toJsonBytes} from '../../utils/bytes';
+import {toBase64} from '../../utils/bytes';
+import {takingTurns} from '../../utils/inTurn';
+import {KeyPairs, type Secrets} from './KeyPairs';
 
-/** Secret keys by their public keys, in base64. */
 const storedKeyring = z.object({v: version, secrets: z.record(z.string(), z.string())});
 
-const keychainService = (userId: string) => `app.rallykin.keys.${userId}`;
+const keychainEntry = (userId: string) => ({service: `app.rallykin.keys.${userId}`});
 
-export interface Sealed {
-  nonce: string;
-  ciphertext: string;
-}
-
-/** The two public keys of a box. */
-export interface KeyPairing {
-  ours: string;
-  theirs: string;
-}
-
-/** Every key pair that this phone has had for one account. */
-export class Keyring {
-  private readonly sharedKeys = new Map<string, Uint8Array>();
+/** Every key pair that this phone has had for one account, kept in its keychain. */
+export class Keyring extends KeyPairs {
+  private readonly inTurn = takingTurns();
 
   static async open(userId: string) {
-    const entry = await getGenericPassword({service: keychainService(userId)});
+    const entry = await getGenericPassword(keychainEntry(userId));
     return new Keyring(
       userId,
       entry ? storedKeyring.parse(JSON.parse(entry.password)).secrets : {},
@@ -34,52 +29,33 @@ export class Keyring {
 
   private constructor(
     private readonly userId: string,
-    private secrets: Record<string, string>,
-  ) {}
-
-  holds(publicKey: string) {
-    return publicKey in this.secrets;
+    secrets: Secrets,
+  ) {
+    super(secrets);
   }
 
-  /** Returns the public key only once its secret is safely in the keychain. */
-  async addKeyPair(pair = nacl.box.keyPair()) {
-    const publicKey = toBase64(pair.publicKey);
-    const secrets = {...this.secrets, [publicKey]: toBase64(pair.secretKey)};
-    const saved = await setGenericPassword(this.userId, JSON.stringify({v: 1, secrets}), {
-      service: keychainService(this.userId),
-      accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+  /** Resolves only once they are safely in the keychain. */
+  add(secrets: Secrets) {
+    return this.inTurn(async () => {
+      const json = JSON.stringify({v: 1, secrets: {...this.get(), ...secrets}});
+      const accessible = ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY;
+      const saved = await setGenericPassword(this.userId, json, {
+        ...keychainEntry(this.userId),
+        accessible,
+      });
+      if (!saved) {
+        throw new Error('The keychain did not store the key');
+      }
+      this.update(secrets);
     });
-    if (!saved) {
-      throw new Error('The keychain did not store the key');
-    }
-    this.secrets = secrets;
-    return publicKey;
   }
 
-  /** Cached, because the key agreement takes tens of milliseconds on Hermes. */
-  sharedKey({ours, theirs}: KeyPairing) {
-    const pairing = `${ours} ${theirs}`;
-    if (!this.sharedKeys.has(pairing)) {
-      const secret = fromBase64(this.secrets[ours]!);
-      this.sharedKeys.set(pairing, nacl.box.before(fromBase64(theirs), secret));
-    }
-    return this.sharedKeys.get(pairing)!;
+  /** Returns the new public key. */
+  async addKeyPair() {
+    const {publicKey, secretKey} = nacl.box.keyPair();
+    await this.add({[toBase64(publicKey)]: toBase64(secretKey)});
+    return toBase64(publicKey);
   }
 
-  seal(content: unknown, pairing: KeyPairing): Sealed {
-    const nonce = nacl.randomBytes(nacl.box.nonceLength);
-    const ciphertext = nacl.box.after(toJsonBytes(content), nonce, this.sharedKey(pairing));
-    return {nonce: toBase64(nonce), ciphertext: toBase64(ciphertext)};
-  }
-
-  /** Undefined for whatever was changed, is malformed, or was sealed with other keys. */
-  unseal({nonce, ciphertext}: Sealed, pairing: KeyPairing): unknown {
-    try {
-      const key = this.sharedKey(pairing);
-      const opened = nacl.box.open.after(fromBase64(ciphertext), fromBase64(nonce), key);
-      return opened ? fromJsonBytes(opened) : undefined;
-    } catch {
-      return undefined;
-    }
-  }
+  destroy = () => resetGenericPassword(keychainEntry(this.userId));
 }

@@ -37,6 +37,11 @@ export class PinnedKeys extends Store<Pins> {
     return pin.compared ? 'blocked' : 'changed';
   }
 
+  /** Those to whom something new may be sealed. */
+  unblocked<Person extends KeyHolder>(people: Person[]) {
+    return people.filter(person => this.trustIn(person) !== 'blocked');
+  }
+
   async pinNewcomers(people: KeyHolder[]) {
     const newcomers = people.filter(({userId}) => userId !== this.ownerId && !this.get()[userId]);
     if (newcomers.length > 0) {

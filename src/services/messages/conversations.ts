@@ -1,27 +1,37 @@
-import {limit, orderBy, query, where} from 'firebase/firestore';
-import type {Conversation, ConversationEvent, TeamMember} from '@rallykin/core';
+import {limit, orderBy, query, setDoc} from 'firebase/firestore';
+import type {Conversation, ReadMarks, TeamMember} from '@rallykin/core';
+import {unawaited} from '../../utils/inTurn';
 import {askServer} from '../backend/askServer';
-import {recordAt, recordsAt} from '../backend/firebase';
-import {liveMemberRecord, liveRecords, liveRecordsListing} from '../backend/liveRecords';
+import {recordAt} from '../backend/firebase';
+import {liveMemberRecord, liveRecord, liveRecords, recordsListing} from '../backend/liveRecords';
 
-export const liveConversations = (userId: string) =>
-  liveRecordsListing<Conversation>('conversations', userId);
+export const CONVERSATIONS_PER_PAGE = 20;
 
-export const liveConversation = (conversationId: string) =>
-  liveMemberRecord(recordAt<Conversation>(`conversations/${conversationId}`));
+export const conversationRecord = (id: string) => recordAt<Conversation>(`conversations/${id}`);
 
 /** Newest first. */
-export function liveEvents({id, joinedAt}: Conversation, userId: string, count: number) {
-  const since = joinedAt[userId] ?? 0;
-  return liveRecords(
-    `events/${id}/${since}/${count}`,
+export const liveConversations = (userId: string, count = CONVERSATIONS_PER_PAGE) =>
+  liveRecords(
+    `${count} conversations of ${userId}`,
     query(
-      recordsAt<ConversationEvent>(`conversations/${id}/events`),
-      where('createdAt', '>=', new Date(since)),
-      orderBy('createdAt', 'desc'),
+      recordsListing<Conversation>('conversations', userId),
+      orderBy('updatedAt', 'desc'),
       limit(count),
     ),
   );
+
+export const liveConversation = (teamId: string, id: string) =>
+  liveMemberRecord(conversationRecord(id), [teamId, `conversation-${id}`]);
+
+const marksOf = (userId: string) => recordAt<ReadMarks>(`readMarks/${userId}`);
+
+export const liveReadMarks = (userId: string) => liveRecord(marksOf(userId));
+
+export const isUnread = ({id, newsAt}: Conversation, userId: string, marks: ReadMarks | null) =>
+  (newsAt[userId] ?? 0) > (marks?.readAt[id] ?? 0);
+
+export function markRead({id, updatedAt}: Conversation, userId: string) {
+  unawaited(setDoc(marksOf(userId), {v: 1, readAt: {[id]: updatedAt}}, {merge: true}));
 }
 
 export async function openDirectConversation({teamId, userId}: TeamMember) {

@@ -1,19 +1,34 @@
-import {query, where} from 'firebase/firestore';
-import type {RequestOf, Roster, Team, TeamMember} from '@rallykin/core';
+import {getDocFromServer, query, where} from 'firebase/firestore';
+import type {RequestOf, Roster, Team, TeamMember, TeamSummary} from '@rallykin/core';
 import {phoneTimeZone} from '../../utils/time';
 import {askServer} from '../backend/askServer';
 import {recordAt, recordsAt} from '../backend/firebase';
 import {Live} from '../backend/Live';
-import {liveMemberRecord, liveRecords, liveRecordsListing} from '../backend/liveRecords';
-
+import {liveMemberRecord, liveRecords, readFresh, recordsListing} from '../backend/liveRecords';
 import {reconnectFirestore} from '../backend/network';
 import {wasDenied} from '../backend/problems';
 
-export const liveTeams = (userId: string) => liveRecordsListing<Team>('teams', userId);
+const teamRecord = (teamId: string) => recordAt<Team>(`teams/${teamId}`);
+
+const activeMembers = (teamId: string) =>
+  query(
+    recordsAt<TeamMember>('teamMembers'),
+    where('teamId', '==', teamId),
+    where('status', '==', 'active'),
+  );
+
+export const liveTeams = (userId: string) =>
+  liveRecords(`teams of ${userId}`, recordsListing<Team>('teams', userId), ['own', 'teams']);
+
+export const liveSummaries = (userId: string) =>
+  liveRecords(`summaries of ${userId}`, recordsListing<TeamSummary>('teamSummaries', userId), [
+    'own',
+    'summaries',
+  ]);
 
 export const liveTeam = (teamId: string) =>
   Live.shared<Team>(`team/${teamId}`, (emit, fail) =>
-    liveMemberRecord(recordAt<Team>(`teams/${teamId}`)).follow(emit, error => {
+    liveMemberRecord(teamRecord(teamId), [teamId, 'team']).follow(emit, error => {
       fail(error);
       // A refusal can hold back the news that came with it, here that the person was removed.
       if (wasDenied(error)) {
@@ -22,25 +37,29 @@ export const liveTeam = (teamId: string) =>
     }),
   );
 
-const liveMembers = (teamId: string) =>
-  liveRecords(
-    `members/${teamId}`,
-    query(
-      recordsAt<TeamMember>('teamMembers'),
-      where('teamId', '==', teamId),
-      where('status', '==', 'active'),
-    ),
-  );
-
 export const liveRoster = (teamId: string) =>
   Live.joined<Roster>(`roster/${teamId}`, () => ({
     team: liveTeam(teamId),
-    members: liveMembers(teamId),
+    members: liveRecords(`members/${teamId}`, activeMembers(teamId), [teamId, 'members']),
   }));
+
+/** From the server, never the mirror: keys are wrapped to whoever is in it. */
+export async function readRoster(teamId: string): Promise<Roster> {
+  // The team first. If members change in between, its old epoch gets the write refused.
+  const team = (await getDocFromServer(teamRecord(teamId))).data()!;
+  return {team, members: await readFresh(activeMembers(teamId))};
+}
+
+/** Also finds someone who has left. */
+export const liveMemberRow = (teamId: string, userId: string) =>
+  liveMemberRecord(recordAt<TeamMember>(`teamMembers/${teamId}_${userId}`));
 
 /** The therapist's zone stands in until the patient joins. */
 export const addPatient = (patient: Omit<RequestOf<'addPatient'>, 'timeZone'>) =>
   askServer('addPatient', {...patient, timeZone: phoneTimeZone()});
 
-export const removeMember = ({teamId, userId}: TeamMember) =>
-  askServer('removeMember', {teamId, userId});
+export const correctPatient = (patient: RequestOf<'correctPatient'>) =>
+  askServer('correctPatient', patient);
+
+export const removeMember = ({teamId, userId}: TeamMember, endItems = false) =>
+  askServer('removeMember', {teamId, userId, endItems});

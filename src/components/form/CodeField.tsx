@@ -1,0 +1,18 @@
+import type {FieldValues} from 'react-hook-form';
+import {StyleSheet} from 'react-native';
+import type {TextBoxProps} from './TextBox';
+import {TextField, type FieldOf} from './TextField';
+
+export const CodeField = <Values extends FieldValues>(props: FieldOf<Values> & TextBoxProps) => (
+  <TextField
+    autoCapitalize="characters"
+    autoComplete="off"
+    autoCorrect={false}
+    style={styles.code}
+    {...props}
+  />
+);
+
+const styles = StyleSheet.create({
+  code: {minHeight: 88, fontSize: 24, fontWeight: '700', letterSpacing: 2, textAlign: 'center'},
+});

@@ -1,0 +1,90 @@
+import {useEffect, useMemo, useReducer} from 'react';
+import {
+  dayAt,
+  doneDaysIn,
+  joinedDay,
+  newestVersions,
+  type DoneDays,
+  type Exercise,
+  type ExerciseLog,
+  type JournalEntry,
+  type ProgramItem,
+  type Roster,
+} from '@rallykin/core';
+import {liveJournal} from '../services/journal/journal';
+import {liveExercises} from '../services/library/exercises';
+import {onResume} from '../utils/appState';
+import {useAccount, useUnsent} from './Account';
+import {useLastValue, useLive, type Loadable} from './hooks';
+import {useRoster} from './Team';
+
+// Every zone's midnight falls on a quarter of an hour.
+const QUARTER_HOUR_MS = 15 * 60_000;
+
+/** The time, renewed often enough for any day to turn over at its midnight, and on resume. */
+export function useClock() {
+  const [now, tick] = useReducer(Date.now, undefined, Date.now);
+  useEffect(() => onResume(tick), []);
+  useEffect(() => {
+    const timer = setTimeout(tick, QUARTER_HOUR_MS - (now % QUARTER_HOUR_MS));
+    return () => clearTimeout(timer);
+  }, [now]);
+  return now;
+}
+
+/** A patient's program and journal, with this phone's unsent logs and entries already in them. */
+export interface Rehab extends Roster {
+  today: string;
+  joinedOn: string | null;
+  items: ProgramItem[];
+  logs: ExerciseLog[];
+  entries: JournalEntry[];
+  done: DoneDays;
+}
+
+const byTitle = (a: {title: string}, b: {title: string}) => a.title.localeCompare(b.title);
+
+export function useRehab(teamId: string): Loadable<Rehab> {
+  const roster = useRoster(teamId);
+  const now = useClock();
+  const timeZone = roster.value?.team.timeZone;
+  const today = useMemo(() => timeZone && dayAt(now, timeZone), [now, timeZone]);
+  const journal = useLive(today ? liveJournal(teamId, today) : null);
+  const kept = useLastValue(journal);
+  const unsentLogs = useUnsent<ExerciseLog>('log');
+  const unsentEntries = useUnsent<JournalEntry>('entry');
+
+  const value = useMemo(() => {
+    if (!roster.value || !today || !kept) {
+      return undefined;
+    }
+    const withUnsent = <T extends ExerciseLog | JournalEntry>(stored: T[], jobs: {content: T}[]) =>
+      newestVersions([
+        ...stored,
+        ...jobs.map(job => job.content).filter(one => one.teamId === teamId),
+      ]);
+    const logs = withUnsent(kept.logs, unsentLogs);
+    return {
+      ...roster.value,
+      today,
+      joinedOn: joinedDay(roster.value.team),
+      items: [...kept.items].sort(byTitle),
+      logs,
+      entries: withUnsent(kept.entries, unsentEntries),
+      done: doneDaysIn(logs),
+    };
+  }, [roster.value, today, kept, unsentLogs, unsentEntries, teamId]);
+
+  return {...(roster.error ? roster : journal), value};
+}
+
+/** The therapist's exercises, unsent ones included. `stored` are the server's versions. */
+export function useLibrary() {
+  const stored = useLive(liveExercises(useAccount().user.id));
+  const unsent = useUnsent<Exercise>('exercise');
+  const value = useMemo(() => {
+    const all = stored.value && [...stored.value, ...unsent.map(job => job.content)];
+    return all && [...new Map(all.map(exercise => [exercise.id, exercise])).values()].sort(byTitle);
+  }, [stored.value, unsent]);
+  return {...stored, value, stored: stored.value ?? []};
+}

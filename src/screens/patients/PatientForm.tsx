@@ -1,0 +1,75 @@
+import {useState} from 'react';
+import {v4 as uuid} from 'uuid';
+import type {z} from 'zod';
+import {dateOfBirthBoxes, patientDetails} from '@rallykin/core';
+import {
+  BackBar,
+  Card,
+  NameField,
+  SaveButton,
+  Screen,
+  toast,
+  useDraftedForm,
+} from '../../components';
+import {addPatient, correctPatient} from '../../services/teams/teams';
+import type {RouteProps} from '../../types/routes';
+import {ConditionField} from './ConditionField';
+import {DateOfBirthField} from './DateOfBirthField';
+
+const patientForm = patientDetails.extend({dateOfBirth: dateOfBirthBoxes});
+export type TypedPatient = z.input<typeof patientForm>;
+type Details = z.output<typeof patientForm>;
+
+interface Props {
+  title: string;
+  draft: string;
+  details?: Details;
+  onSave(details: Details): Promise<void>;
+}
+
+function PatientForm({title, draft, details, onSave}: Props) {
+  const {
+    patientName = '',
+    conditionCode = null,
+    conditionTitle = '',
+    dateOfBirth = '--',
+  } = details ?? {};
+  const [year, month, day] = dateOfBirth.split('-');
+  const typed = {patientName, conditionCode, conditionTitle, dateOfBirth: {day, month, year}};
+  const form = useDraftedForm(draft, patientForm, typed, onSave);
+  return (
+    <Screen header={<BackBar title={title} />} actions={<SaveButton form={form} />}>
+      <Card title="Who is the patient?">
+        <NameField
+          control={form.control}
+          name="patientName"
+          label="Patient’s name"
+          autoComplete="off"
+        />
+        <DateOfBirthField control={form.control} name="dateOfBirth" />
+        <ConditionField control={form.control} />
+      </Card>
+    </Screen>
+  );
+}
+
+export function AddPatient({navigation}: RouteProps<'AddPatient'>) {
+  const [teamId] = useState(() => uuid());
+  const save = async (details: Details) => {
+    const invite = await addPatient({teamId, ...details});
+    navigation.replace('InviteCode', {invite, patientName: details.patientName});
+  };
+  return <PatientForm title="New patient" draft="new patient" onSave={save} />;
+}
+
+export function CorrectPatient({navigation, route}: RouteProps<'CorrectPatient'>) {
+  const {teamId, team} = route.params;
+  const save = async (details: Details) => {
+    await correctPatient({teamId, ...details});
+    toast('Details saved');
+    navigation.goBack();
+  };
+  return (
+    <PatientForm title="Correct details" draft={`patient ${teamId}`} details={team} onSave={save} />
+  );
+}

@@ -1,0 +1,89 @@
+import {useNavigation} from '@react-navigation/native';
+import {addDays, doseInWords, findMember, weekdaysInWords, type ProgramItem} from '@rallykin/core';
+import {
+  AppText,
+  BackBar,
+  Badge,
+  Button,
+  Card,
+  Heading,
+  IconDisc,
+  ListRow,
+  Screen,
+  seatIcons,
+  TeamFiles,
+} from '../../components';
+import {useAccount} from '../../context/Account';
+import type {Rehab} from '../../context/Rehab';
+import type {RouteProps} from '../../types/routes';
+import {LogCard} from '../journal/JournalCards';
+import {ItemControls} from './ItemControls';
+import {itemNotes} from './itemWords';
+import {WithItem} from './WithRehab';
+
+interface Props {
+  rehab: Rehab;
+  item: ProgramItem;
+}
+
+function LogButtons({rehab: {today, joinedOn, done}, item}: Props) {
+  const navigation = useNavigation();
+  const yesterday = addDays(today, -1);
+  const isOpen = (day: string) => day >= (joinedOn ?? day) && !done[item.id]?.includes(day);
+  const log = (day: string) =>
+    navigation.navigate('LogExercise', {teamId: item.teamId, itemId: item.id, day});
+  return (
+    <>
+      {item.startDate <= yesterday && isOpen(yesterday) && (
+        <Button label="I did this yesterday" kind="plain" onPress={() => log(yesterday)} />
+      )}
+      {isOpen(today) && (
+        <Button label="Mark done" icon="checkmark-circle" shape="tall" onPress={() => log(today)} />
+      )}
+    </>
+  );
+}
+
+function ItemDetails({rehab, item}: Props) {
+  const {user} = useAccount();
+  const {team, today} = rehab;
+  const isTherapist = user.seats[team.id]?.role === 'therapist';
+  const therapist = findMember(rehab, item.therapistId ?? '');
+  const recentLogs = rehab.logs
+    .filter(log => log.programItemId === item.id && !log.undone && log.date >= addDays(today, -1))
+    .sort((a, b) => b.date.localeCompare(a.date));
+  const actions = isTherapist ? (
+    item.therapistId === user.id &&
+    team.status === 'active' && <ItemControls item={item} today={today} />
+  ) : (
+    <LogButtons rehab={rehab} item={item} />
+  );
+  return (
+    <Screen
+      header={<BackBar title="Exercise" subtitle={therapist && `From ${therapist.displayName}`} />}
+      actions={actions}>
+      <Card>
+        <Heading variant="title">{item.title}</Heading>
+        <ListRow
+          leading={<IconDisc icon={seatIcons[item.discipline]} tint={item.discipline} />}
+          title={doseInWords(item)}
+          detail={weekdaysInWords(item)}
+        />
+        {itemNotes(item, today).map(note => (
+          <Badge key={note} icon="information-circle" tint="warning" label={note} />
+        ))}
+        {item.instructions !== '' && <AppText>{item.instructions}</AppText>}
+        <TeamFiles teamId={team.id} attachments={item.attachments} />
+      </Card>
+      {recentLogs.map(log => (
+        <LogCard key={log.id} rehab={rehab} log={log} />
+      ))}
+    </Screen>
+  );
+}
+
+export const Item = ({route}: RouteProps<'Item'>) => (
+  <WithItem {...route.params} title="Exercise">
+    {(rehab, item) => <ItemDetails rehab={rehab} item={item} />}
+  </WithItem>
+);

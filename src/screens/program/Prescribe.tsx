@@ -1,0 +1,60 @@
+import {useState} from 'react';
+import {prescription} from '@rallykin/core';
+import {toast} from '../../components';
+import {useAccount, useUnsent} from '../../context/Account';
+import {useLibrary} from '../../context/Rehab';
+import {PlainProblem} from '../../services/backend/problems';
+import {prescribe, reviseItem} from '../../services/program/program';
+import type {RouteProps} from '../../types/routes';
+import {ownedId} from '../../utils/ids';
+import {PrescriptionForm, usualPrescription} from './PrescriptionForm';
+import {WithItem, WithRehab} from './WithRehab';
+
+export function Prescribe({navigation, route}: RouteProps<'Prescribe'>) {
+  const {teamId, exerciseId} = route.params;
+  const account = useAccount();
+  const [id] = useState(() => ownedId(account.user.id));
+  const exercise = useLibrary().value?.find(one => one.id === exerciseId);
+  const isUnsent = useUnsent('exercise').some(job => job.id === exerciseId);
+  const title = exercise?.title ?? 'Prescribe';
+  return (
+    <WithRehab teamId={teamId} title={title}>
+      {rehab => (
+        <PrescriptionForm
+          rehab={rehab}
+          title={title}
+          draft={exerciseId}
+          initial={usualPrescription(rehab.today)}
+          onSave={async dose => {
+            if (!exercise || isUnsent) {
+              throw new PlainProblem(
+                'This exercise is still uploading. Save again when it has finished.',
+              );
+            }
+            await prescribe(account, exercise, {id, teamId, ...dose}, rehab.today);
+            toast('Added to the program');
+            navigation.pop(2);
+          }}
+        />
+      )}
+    </WithRehab>
+  );
+}
+
+export const ChangeItem = ({navigation, route}: RouteProps<'ChangeItem'>) => (
+  <WithItem {...route.params} title="Change exercise">
+    {(rehab, item) => (
+      <PrescriptionForm
+        rehab={rehab}
+        title={item.title}
+        draft={item.id}
+        initial={prescription.parse(item)}
+        onSave={async dose => {
+          await reviseItem(item, dose, rehab.today);
+          toast('Program changed');
+          navigation.goBack();
+        }}
+      />
+    )}
+  </WithItem>
+);

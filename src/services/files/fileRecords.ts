@@ -1,0 +1,51 @@
+import {
+  arrayUnion,
+  deleteDoc,
+  doc,
+  serverTimestamp,
+  setDoc,
+  type WriteBatch,
+} from 'firebase/firestore';
+import type {Attachment} from '@rallykin/core';
+import type {Account} from '../account/account';
+import {askServer} from '../backend/askServer';
+import {backend} from '../backend/firebase';
+import type {Watcher} from './FileVault';
+
+/** A file's record says who may fetch its chunks. */
+const recordOf = ({storageKey}: Attachment) => doc(backend().db, 'files', storageKey);
+
+export async function uploadFile({user, vault}: Account, file: Attachment, watcher: Watcher) {
+  // Merged, so that sending it again takes away nothing that has been shared since.
+  const record = {
+    v: 1,
+    ownerId: user.id,
+    teamIds: arrayUnion(),
+    conversationIds: arrayUnion(),
+    sharedAt: serverTimestamp(),
+  };
+  await setDoc(recordOf(file), record, {merge: true});
+  await vault.upload(file, watcher);
+}
+
+export function shareFile(
+  batch: WriteBatch,
+  file: Attachment,
+  audience: 'teamIds' | 'conversationIds',
+  id: string,
+) {
+  batch.update(recordOf(file), {[audience]: arrayUnion(id), sharedAt: serverTimestamp()});
+}
+
+/** Deletes those of one's own files that nothing uses any more. */
+export async function deleteIfUnused({vault}: Account, files: Attachment[]) {
+  if (files.length > 0) {
+    const unused = await askServer('findUnusedFiles', {
+      storageKeys: files.map(file => file.storageKey),
+    });
+    for (const file of files.filter(({storageKey}) => unused.includes(storageKey))) {
+      await vault.destroy(file);
+      await deleteDoc(recordOf(file));
+    }
+  }
+}

@@ -1,0 +1,24 @@
+import {limit, orderBy, query, updateDoc, where} from 'firebase/firestore';
+import type {Notice} from '@rallykin/core';
+import {unawaited} from '../../utils/inTurn';
+import {recordAt, recordsAt} from '../backend/firebase';
+import {liveRecords} from '../backend/liveRecords';
+
+const NEWEST_NOTICES = 30;
+
+export const liveNotices = (teamId: string, userId: string) =>
+  liveRecords(
+    `notices/${teamId}/${userId}`,
+    query(
+      recordsAt<Notice>('notices'),
+      where('teamId', '==', teamId),
+      where('userId', '==', userId),
+      orderBy('createdAt', 'desc'),
+      limit(NEWEST_NOTICES),
+    ),
+    [teamId, 'notices'],
+  );
+
+export function markNoticesRead(notices: Notice[]) {
+  notices.forEach(({id}) => unawaited(updateDoc(recordAt(`notices/${id}`), {read: true})));
+}

@@ -1,0 +1,111 @@
+import {
+  query,
+  serverTimestamp,
+  setDoc,
+  where,
+  writeBatch,
+  type WriteBatch,
+} from 'firebase/firestore';
+import {
+  addDays,
+  JOURNAL_DAYS,
+  NOT_ENDED,
+  revise,
+  type Exercise,
+  type Prescription,
+  type ProgramItem,
+  type Revision,
+} from '@rallykin/core';
+import type {Account} from '../account/account';
+import {backend, recordAt, recordsAt} from '../backend/firebase';
+import {liveRecords, readFresh} from '../backend/liveRecords';
+import {confirmed} from '../backend/network';
+import {PlainProblem, wasDenied} from '../backend/problems';
+import {shareWithTeam} from '../files/teamFiles';
+import {writeOnce} from '../offline/writeOnce';
+
+const allItems = () => recordsAt<ProgramItem>('programItems');
+const itemRecord = (id: string) => recordAt<ProgramItem>(`programItems/${id}`);
+
+/** Current items, and those removed recently enough to appear in the journal. */
+export const liveItems = (teamId: string, today: string) =>
+  liveRecords(
+    `items/${teamId}/${today}`,
+    query(
+      allItems(),
+      where('teamId', '==', teamId),
+      where('endedOn', '>', addDays(today, -JOURNAL_DAYS)),
+    ),
+    [teamId, 'items'],
+  );
+
+const ownItemsOf = ({id, ownerTherapistId}: Pick<Exercise, 'id' | 'ownerTherapistId'>) =>
+  query(
+    allItems(),
+    where('therapistId', '==', ownerTherapistId),
+    where('exerciseId', '==', id),
+    where('endedOn', '==', NOT_ENDED),
+  );
+
+export const liveItemsOf = (exercise: Exercise) =>
+  liveRecords(`items of ${exercise.id}`, ownItemsOf(exercise));
+
+const changeProgram = (write: () => Promise<unknown>) =>
+  confirmed(write).catch(error => {
+    throw wasDenied(error)
+      ? new PlainProblem(
+          'This change was refused. Check that your phone shows today’s date, then try again.',
+        )
+      : error;
+  });
+
+async function copyOf(batch: WriteBatch, account: Account, teamId: string, exercise: Exercise) {
+  const {title, instructions, fileKeys} = exercise;
+  const files = await shareWithTeam(batch, account, teamId, exercise.attachments);
+  return {title, instructions, fileKeys, ...files, updatedAt: serverTimestamp()};
+}
+
+interface NewItem extends Prescription {
+  id: string;
+  teamId: string;
+}
+
+export function prescribe(account: Account, exercise: Exercise, item: NewItem, today: string) {
+  const {id: therapistId, seats} = account.user;
+  const write = async () => {
+    const batch = writeBatch(backend().db);
+    batch.set(itemRecord(item.id), {
+      v: 1,
+      ...item,
+      ...(await copyOf(batch, account, item.teamId, exercise)),
+      exerciseId: exercise.id,
+      therapistId,
+      discipline: seats[item.teamId]!.discipline!,
+      status: 'active',
+      effectiveFrom: today,
+      earlier: [],
+      endedOn: NOT_ENDED,
+    });
+    await batch.commit();
+  };
+  return changeProgram(() => writeOnce(itemRecord(item.id), () => true, write));
+}
+
+export const reviseItem = (item: ProgramItem, changes: Partial<Revision>, today: string) =>
+  changeProgram(() =>
+    setDoc(itemRecord(item.id), {...revise(item, changes, today), updatedAt: serverTimestamp()}),
+  );
+
+export async function copyIntoOwnItems(account: Account, exercise: Exercise) {
+  const contentOf = ({title, instructions, fileKeys}: Exercise | ProgramItem) =>
+    JSON.stringify([title, instructions, fileKeys]);
+  const items = await readFresh(ownItemsOf(exercise));
+  await Promise.all(
+    items
+      .filter(item => contentOf(item) !== contentOf(exercise))
+      .map(async ({id, teamId}) => {
+        const batch = writeBatch(backend().db);
+        await batch.update(itemRecord(id), await copyOf(batch, account, teamId, exercise)).commit();
+      }),
+  );
+}
