@@ -14,6 +14,8 @@ const part = name => ({
   },
   transformIgnorePatterns: ['/node_modules/(?!uuid/)'],
   moduleNameMapper: {
+    '^(@dr.pogodin/react-native-fs|react-native-blob-util)$': '<rootDir>/test/support/nodeDisk.ts',
+    '^react-native-quick-(crypto|base64)$': '<rootDir>/dev/preview/standIns/nativeCodecs.ts',
     '^react-native-keychain$': '<rootDir>/test/support/memoryKeychain.ts',
     '^@react-native-async-storage/async-storage$': '<rootDir>/test/support/memoryStorage.ts',
   },

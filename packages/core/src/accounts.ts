@@ -12,7 +12,7 @@ export type Seat = z.infer<typeof seat>;
 export const publicKey = z.string().regex(/^[A-Za-z0-9+/]{43}=$/, 'That is not a public key.');
 
 export const emailAddress = typedText(254, 'Enter your email address.')
-  .transform(typed => tidyLine(typed.normalize('NFKC')).toLowerCase())
+  .transform(typed => tidyLine(typed.normalize('NFKC')).toLowerCase().replace(/[‘’]/g, "'"))
   .pipe(
     z
       .string()

@@ -19,6 +19,17 @@ export function compact(typed: string) {
     .replace(/[\s\p{P}\u2212]/gu, '');
 }
 
+// Letters that Unicode does not split into a plain letter and an accent.
+const PLAIN_LETTERS: Record<string, string> = {
+  ł: 'l',
+  ø: 'o',
+  đ: 'd',
+  ı: 'i',
+  æ: 'ae',
+  œ: 'oe',
+  ß: 'ss',
+};
+
 /** For matching only: "sian oneill" finds "Siân O’Neill". */
 export function foldForSearch(text: string) {
   return tidyLine(
@@ -26,7 +37,9 @@ export function foldForSearch(text: string) {
       .normalize('NFKD')
       .replace(/[\p{M}'’‘ʼ`.]/gu, '')
       .replace(/\p{P}/gu, ' '),
-  ).toLowerCase();
+  )
+    .toLowerCase()
+    .replace(/[łøđıæœß]/g, letter => PLAIN_LETTERS[letter]!);
 }
 
 export function matchesSearch(text: string, search: string) {

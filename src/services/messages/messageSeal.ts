@@ -19,5 +19,5 @@ export const sealMessage = (key: Uint8Array, place: MessagePlace, body: MessageB
 
 export function openMessage(key: Uint8Array, conversationId: string, message: Message) {
   const {data} = content.safeParse(openWith(key, message));
-  return data?.place === placeOf({conversationId, ...message}) ? data.body : null;
+  return data?.place === placeOf({...message, conversationId}) ? data.body : null;
 }
