@@ -55,6 +55,11 @@ service cloud.firestore {
       return startOf(day).day() == int(day[8:10]);
     }
 
+    // Rules know no time zones, so a day counts from when it begins anywhere until it ends everywhere.
+    function hasBegun(day) {
+      return request.time > startOf(day) - duration.value(15, 'h');
+    }
+
     // Ids that clients choose start with their uid, so that a teammate cannot take one first.
     function isOwnId(id) {
       return isSelf(id.split('_')[0]) && id.matches('[A-Za-z0-9_-]{1,200}');
@@ -225,10 +230,8 @@ service cloud.firestore {
         return incoming().discipline != null && seatToWriteFrom().discipline == incoming().discipline;
       }
 
-      // Rules know no time zones, so this is any day that is today somewhere, or only just was.
       function isToday(day) {
-        return request.time > startOf(day) - duration.value(15, 'h')
-          && request.time < startOf(day) + duration.value(37, 'h');
+        return hasBegun(day) && request.time < startOf(day) + duration.value(37, 'h');
       }
 
       function revisionOf(item) {
@@ -265,6 +268,7 @@ service cloud.firestore {
             : isWhole(item.reps, 1, 100) && item.durationMin == null)
           && isWhole(item.daysOfWeek.size(), 1, 7)
           && item.daysOfWeek.hasOnly([0, 1, 2, 3, 4, 5, 6])
+          && isDay(item.effectiveFrom)
           && isDay(item.startDate)
           && (item.endDate == null || (isDay(item.endDate) && item.endDate >= item.startDate))
           && item.status in ['active', 'paused', 'ended']
@@ -303,6 +307,7 @@ service cloud.firestore {
       return incoming().v == 1
         && incoming().id == id
         && isDay(incoming().date)
+        && hasBegun(incoming().date)
         && incoming().undone is bool
         && incoming().createdAt is timestamp
         && incoming().editedAt is timestamp

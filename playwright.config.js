@@ -12,7 +12,7 @@ module.exports = {
   expect: {timeout: 30_000},
   projects: [
     // These need the machine, or the backend, to themselves.
-    part('first-call', {workers: 1}),
+    part('whole-database', {workers: 1}),
     part('full-house', {workers: 1}),
     part('showcase', {workers: 1, testDir: 'test/screens', testMatch: 'showcase.spec.ts'}),
     part('calls'),

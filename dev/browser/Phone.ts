@@ -23,7 +23,7 @@ const TAP_GAP_MS = 550;
 
 /** The real app in a browser context of its own, worked only through its screen. */
 export class Phone {
-  private lastTap = {place: '', time: 0};
+  private lastTapAt = 0;
 
   static async open(browser: Browser, network: MediaNetwork, options: PhoneOptions = {}) {
     const {owner, browserContext, ...settings} = options;
@@ -84,12 +84,15 @@ export class Phone {
 
   async tap(...names: (string | RegExp)[]) {
     for (const name of names) {
-      const place = JSON.stringify(await this.control(name).boundingBox());
-      if (place === this.lastTap.place) {
-        await sleep(Math.max(0, this.lastTap.time + TAP_GAP_MS - Date.now()));
+      const wasTappedLast = await this.control(name).evaluate(control => {
+        const isSame = Reflect.get(window, 'lastTapped') === control;
+        return Reflect.set(window, 'lastTapped', control) && isSame;
+      });
+      if (wasTappedLast) {
+        await sleep(Math.max(0, this.lastTapAt + TAP_GAP_MS - Date.now()));
       }
       await this.control(name).click();
-      this.lastTap = {place, time: Date.now()};
+      this.lastTapAt = Date.now();
     }
   }
 

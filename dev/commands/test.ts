@@ -32,7 +32,7 @@ const parts: Record<string, (options: string[]) => Promise<unknown>> = {
   demo: () => runCommand('demo', '--check'),
   rules: onBackend('rules'),
   functions: onBackend('functions'),
-  acceptance: inBrowser('first-call', 'acceptance'),
+  acceptance: inBrowser('whole-database', 'acceptance'),
   flows: inBrowser('flows'),
   calls: inBrowser('calls', 'full-house'),
   screens: async options => {

@@ -1,7 +1,6 @@
 import {writeFileSync} from 'node:fs';
 import {DISCIPLINES} from '@rallykin/core';
 import logins from '../logins.json';
-import {withoutTriggers} from './admin';
 import {Person} from './Person';
 import {plantShowcase, type Cast} from './showcase';
 import {bringIn, formTeam, register} from './teams';
@@ -29,9 +28,7 @@ export async function seedDemo() {
   for (const relative of family) {
     await bringIn(martin, teamId, relative);
   }
-  await withoutTriggers(() =>
-    plantShowcase({teamId, anita, martin, jo: family[0], sian, kofi, colleagues}),
-  );
+  await plantShowcase({teamId, anita, martin, jo: family[0], sian, kofi, colleagues});
 
   const keychain = Object.assign({}, ...people.map(person => person.keychain));
   writeFileSync('out/preview/seeded-keychain.json', JSON.stringify(keychain));

@@ -1,6 +1,6 @@
 import type {Discipline} from '@rallykin/core';
 import {wrapForOwner} from '../../src/services/files/attachments';
-import {plant} from './admin';
+import {plant, withoutTriggers} from './admin';
 import {libraryOf, plantHistory, programFrom} from './history';
 import type {Person} from './Person';
 import {byPath, exerciseOf} from './records';
@@ -28,8 +28,7 @@ async function physioLibrary({anita, teamId}: Cast) {
   return {files, library: [exerciseOf(anita.id, {title, instructions, attachments}), ...rest]};
 }
 
-/** Gives Anita a caseload, and Martin's team a program, 90 days of journal and a conversation. */
-export async function plantShowcase(cast: Cast) {
+async function plantCaseload(cast: Cast) {
   const {teamId, anita, martin, jo, sian, kofi, colleagues} = cast;
   const {files, library} = await physioLibrary(cast);
   const items = programFrom(library, teamId, 'physio');
@@ -43,7 +42,7 @@ export async function plantShowcase(cast: Cast) {
   await plantHistory({teamId, patientId: martin.id, relativeId: jo.id, items, diligence: 0.9});
 
   for (const [patient, diligence, dateOfBirth, conditionCode, conditionTitle] of [
-    [sian, 0.35, '1957-11-19', '8A00.0', 'Parkinson disease'],
+    [sian, 0.25, '1957-11-19', '8A00.0', 'Parkinson disease'],
     [kofi, 1, '1981-06-02', '8A40', 'Multiple sclerosis'],
   ] as const) {
     const id = await formTeam(anita, patient, {dateOfBirth, conditionCode, conditionTitle});
@@ -59,7 +58,12 @@ export async function plantShowcase(cast: Cast) {
     conditionCode: null,
     conditionTitle: 'Brain injury after a fall',
   });
+}
 
+/** Gives Anita a caseload, and Martin's team a program, 90 days of journal and a conversation. */
+export async function plantShowcase(cast: Cast) {
+  const {teamId, anita, martin, jo} = cast;
+  await withoutTriggers(() => plantCaseload(cast));
   await say(anita, teamId, 'Good week, Martin. I have added one more set.');
   await say(
     anita,

@@ -13,17 +13,19 @@ import {Column} from './Stack';
 interface Props {
   title: string;
   onClose(): void;
+  /** iOS cannot close a dialog from under a system picker that it opened. */
+  holdsPicker?: boolean;
   children?: ReactNode;
 }
 
 /** A card low on the screen, within a thumb's reach. It steps aside while a call rings. */
-export function Dialog({title, onClose, children}: Props) {
+export function Dialog({title, onClose, holdsPicker = false, children}: Props) {
   const styles = useStyles();
   const {top, bottom} = useSafeAreaInsets();
   return (
     <Modal
       transparent
-      visible={useIsFocused()}
+      visible={useIsFocused() || holdsPicker}
       aria-label={title}
       statusBarTranslucent
       supportedOrientations={['portrait', 'landscape']}

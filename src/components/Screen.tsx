@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {FlatList, View, type FlatListProps} from 'react-native';
+import {FlatList, useWindowDimensions, View, type FlatListProps} from 'react-native';
 import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useOnline} from '../context/hooks';
@@ -49,9 +49,13 @@ interface Props extends FrameProps {
   hero?: ReactNode;
   /** The main actions. They sit low, and scroll with the rest when room is short. */
   actions?: ReactNode;
+  /** Keeps them in view under long content, where the screen is tall enough. */
+  pinActions?: boolean;
 }
 
-export function Screen({hero, actions, children, ...frame}: Props) {
+export function Screen({hero, actions, pinActions, children, ...frame}: Props) {
+  const {height, fontScale} = useWindowDimensions();
+  const isPinned = pinActions && height / fontScale > 560;
   const styles = useStyles();
   return (
     <ScreenFrame {...frame}>
@@ -62,14 +66,20 @@ export function Screen({hero, actions, children, ...frame}: Props) {
         {hero}
         <Column style={styles.content}>
           {children}
-          {actions && <Column style={styles.actions}>{actions}</Column>}
+          {actions && !isPinned && <Column style={styles.actions}>{actions}</Column>}
         </Column>
       </KeyboardAwareScrollView>
+      {actions && isPinned && (
+        <Column gap="s" style={styles.pinned}>
+          {actions}
+        </Column>
+      )}
     </ScreenFrame>
   );
 }
 
-interface ListProps<T> extends Omit<Props, 'actions'>, Pick<FlatListProps<T>, 'onEndReached'> {
+interface ListProps<T>
+  extends Omit<Props, 'actions' | 'pinActions'>, Pick<FlatListProps<T>, 'onEndReached'> {
   items: T[];
   rowFor(item: T): ReactNode;
 }
@@ -104,6 +114,7 @@ const useStyles = themedStyles(({colors}) => ({
   scrolled: {flexGrow: 1},
   content: {...readableColumn, flexGrow: 1, padding: space.l},
   actions: {marginTop: 'auto', paddingTop: space.s},
+  pinned: {...readableColumn, padding: space.l, paddingTop: space.s},
   aboveRows: {paddingBottom: space.m},
   listRow: {...readableColumn, paddingHorizontal: space.l, paddingBottom: space.m},
 }));

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useAccount, useUnsent} from '../context/Account';
-import {cancelJob} from '../services/offline/courier';
+import {canCancel, cancelJob} from '../services/offline/courier';
 import {Badge} from './Badge';
 import {Button} from './Button';
 import {Callout} from './Callout';
@@ -33,7 +33,7 @@ export function UnsentMark({id, label = 'Pending'}: {id: string; label?: string}
         <Badge icon="time" tint="warning" label={label} />
       )}
       {hasFiles && !reason && <ProgressBar label="Upload" share={job.progress ?? 0} />}
-      {(hasFiles || reason) && (
+      {canCancel(job) && (
         <Button label="Cancel sending" kind="plain" onPress={() => setDiscarding(true)} />
       )}
       {discarding && (

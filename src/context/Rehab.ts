@@ -4,6 +4,7 @@ import {
   doneDaysIn,
   joinedDay,
   newestVersions,
+  zoneOf,
   type DoneDays,
   type Exercise,
   type ExerciseLog,
@@ -47,7 +48,7 @@ const byTitle = (a: {title: string}, b: {title: string}) => a.title.localeCompar
 export function useRehab(teamId: string): Loadable<Rehab> {
   const roster = useRoster(teamId);
   const now = useClock();
-  const timeZone = roster.value?.team.timeZone;
+  const timeZone = roster.value && zoneOf(roster.value.team);
   const today = useMemo(() => timeZone && dayAt(now, timeZone), [now, timeZone]);
   const journal = useLive(today ? liveJournal(teamId, today) : null);
   const kept = useLastValue(journal);

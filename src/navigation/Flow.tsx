@@ -8,6 +8,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {Column} from '../components';
 import {useLook} from '../theme';
 import type {StackRoutes} from '../types/routes';
+import {steadyRouter} from './steadyRouter';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
@@ -43,6 +44,7 @@ export function Flow({first, ref, children}: Props) {
     <NavigationContainer ref={ref} theme={theme} documentTitle={{enabled: false}}>
       <Stack.Navigator
         initialRouteName={first}
+        UNSTABLE_router={steadyRouter}
         screenOptions={{headerShown: false}}
         screenLayout={namedAfterRoute}>
         {children}

@@ -16,6 +16,7 @@ import {RecoveryCode} from '../screens/account/RecoveryCode';
 import {TherapistRegistration} from '../screens/account/TherapistRegistration';
 import {Call} from '../screens/call/Call';
 import {CameraTest} from '../screens/call/CameraTest';
+import {Photo} from '../screens/journal/Photo';
 import {WriteEntry} from '../screens/journal/WriteEntry';
 import {ExerciseEditor} from '../screens/library/ExerciseEditor';
 import {ChooseExercise} from '../screens/library/Library';
@@ -106,6 +107,7 @@ export function MainFlow() {
         <Route name="Week" component={Week} />
         <Route name="Notices" component={Notices} />
         <Route name="WriteEntry" component={WriteEntry} />
+        <Route name="Photo" component={Photo} />
         {/* The two cannot share the camera, so a call closes the test. */}
         {hasCall ? (
           <Route

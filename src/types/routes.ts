@@ -34,12 +34,13 @@ export type StackRoutes = {
   ExerciseEditor: {exercise?: Exercise};
   ChooseExercise: {teamId: string};
   Prescribe: {teamId: string; exerciseId: string};
-  Item: {teamId: string; itemId: string};
+  Item: {teamId: string; itemId: string; day?: string};
   ChangeItem: {teamId: string; itemId: string};
   LogExercise: {teamId: string; itemId: string; day: string};
   Week: {teamId: string};
   Notices: {teamId: string};
   WriteEntry: {teamId: string; entryId?: string};
+  Photo: {uri: string};
 
   Call: undefined;
   CameraTest: undefined;

@@ -46,4 +46,5 @@ export function greetingAt(instant: number) {
   return hour < 18 ? 'Good afternoon' : 'Good evening';
 }
 
-export const phoneTimeZone = () => Intl.DateTimeFormat().resolvedOptions().timeZone;
+export const phoneTimeZone = () =>
+  Intl.DateTimeFormat().resolvedOptions().timeZone || format(Date.now(), 'xxx');

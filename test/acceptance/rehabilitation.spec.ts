@@ -61,7 +61,7 @@ test('7: a log with pain 4 shows on the therapist’s chart, and adherence updat
   await expect(anita.page.getByTestId('pain:4')).toBeVisible();
   await expect(anita.page.getByTestId('adherence')).toHaveText('100%');
   await anita.tap('Back');
-  await sees(anita, '100%', '1 of 1 in 7 days', 'Journal: today');
+  await sees(anita, '100%', '7 days: 1 of 1', 'Journal: today');
 });
 
 test('8: a log made offline is pending, survives a restart, and syncs', async ({phoneOf}) => {
@@ -79,7 +79,7 @@ test('8: a log made offline is pending, survives a restart, and syncs', async ({
 
   await goOnline(martin);
   await sees(martin, /^Done$/);
-  await sees(anita, /Today · 3 sets · 10 reps · pain\s4 · effort\s6/);
+  await sees(anita, /Today · 3 sets · 10 reps\sPain\s4 · effort\s6/);
   expect(await storedIn('exerciseLogs', 'teamId', '==', team.teamId)).toHaveLength(1);
 });
 

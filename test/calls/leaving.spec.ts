@@ -1,5 +1,6 @@
 import {liveCallIn} from '../support/admin';
 import {callTheTeam, hangUp, holdCall, holdsNothing, leftovers} from '../support/calls';
+import {onFirestoreMessage} from '../support/firestoreTraffic';
 import {newTeam} from '../support/people';
 import {expect, sees, test} from '../support/phones';
 
@@ -24,16 +25,11 @@ function countResources() {
 
 function watchSignalQueries(page) {
   const open = new Set();
-  page.on('request', request => {
-    for (const [, value] of new URLSearchParams(
-      request.url().includes('/Listen/') ? (request.postData() ?? '') : '',
-    )) {
-      const {addTarget, removeTarget} = value.startsWith('{') ? JSON.parse(value) : {};
-      open.delete(removeTarget);
-      if (value.includes('"signals"')) {
-        open.add(addTarget.targetId);
-        open.wasUsed = true;
-      }
+  onFirestoreMessage(page, 'Listen', ({addTarget, removeTarget}) => {
+    open.delete(removeTarget);
+    if (addTarget?.query?.structuredQuery.from[0].collectionId === 'signals') {
+      open.add(addTarget.targetId);
+      open.wasUsed = true;
     }
   });
   return open;

@@ -1,4 +1,4 @@
-import {allSeeAndHear, callTheTeam, hangUp, holdCall, holdsNothing, tileOf} from '../support/calls';
+import {callTheTeam, hangUp, holdCall, holdsNothing, tileOf} from '../support/calls';
 import {newTeam} from '../support/people';
 import {expect, sees, test} from '../support/phones';
 

@@ -103,12 +103,13 @@ test('messages noted out of order still leave each reader an unread mark', async
   ).toEqual([1, 1, 0]);
 });
 
-test('a file is unused only when no exercise or current item has it, a successor’s included', async () => {
+test('a file is unused only when no item or message has it, a successor’s item included', async () => {
   const team = await newTeam();
   const {anita, martin, teamId} = team;
   const storageKeys = ['prescribed', 'ended', 'spare'].map(name => `${anita.id}_${name}`);
   await prescribed(team, {fileKeys: [storageKeys[0]]});
   await prescribed(team, {fileKeys: [storageKeys[1]], status: 'ended', endedOn: today()});
+  storageKeys.push((await uploadSample(anita, PDF, {conversationIds: [teamId]})).storageKey);
   await runHere(anita, 'removeMember', {teamId, userId: anita.id});
   const {code} = await runHere(martin, 'createInvite', {
     teamId,
@@ -120,7 +121,7 @@ test('a file is unused only when no exercise or current item has it, a successor
     displayName: 'Successor',
     timeZone: TIME_ZONE,
   });
-  expect(await runHere(anita, 'findUnusedFiles', {storageKeys})).toEqual(storageKeys.slice(1));
+  expect(await runHere(anita, 'findUnusedFiles', {storageKeys})).toEqual([`${anita.id}_spare`]);
   expect(await martin.ask('findUnusedFiles', {storageKeys})).toEqual([]);
 });
 

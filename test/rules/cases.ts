@@ -339,6 +339,7 @@ setsOnlyFlawless('add to exerciseLogs', CARED_FOR, me => logAt(me, me, {date: TO
 sets('add a very old, unsure one to exerciseLogs', CARED_FOR, me =>
   logAt(me, me, {date: '2020-01-01', pain: null, effort: null}),
 );
+sets('add exerciseLogs for a day to come', NOBODY, me => logAt(me, me, {date: addDays(TODAY, 3)}));
 sets('mark exerciseLogs as the other role', NOBODY, me =>
   logAt(me, me, {onBehalf: me === 'patient'}),
 );

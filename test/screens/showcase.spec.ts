@@ -1,4 +1,3 @@
-import {withoutTriggers} from '../../dev/seed/admin';
 import {plantShowcase} from '../../dev/seed/showcase';
 import {goOffline, openTeamChat} from '../support/journeys';
 import {newPerson, newTeam} from '../support/people';
@@ -8,17 +7,15 @@ test('the demo’s caseload', async ({phoneOf}) => {
   test.slow();
   const team = await newTeam('jo', 'daniel', 'ruth');
   const [sian, kofi] = [await newPerson('Siân Bevan'), await newPerson('Kofi Asante')];
-  await withoutTriggers(() =>
-    plantShowcase({
-      ...team,
-      sian,
-      kofi,
-      colleagues: [
-        [team.daniel, 'slt'],
-        [team.ruth, 'ot'],
-      ],
-    }),
-  );
+  await plantShowcase({
+    ...team,
+    sian,
+    kofi,
+    colleagues: [
+      [team.daniel, 'slt'],
+      [team.ruth, 'ot'],
+    ],
+  });
 
   const anita = await phoneOf(team.anita);
   await picture(anita, 'patients', '100%', AT_WORK);

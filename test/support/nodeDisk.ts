@@ -14,13 +14,11 @@ export const writeFile = async (path, text, encoding) => fs.writeFileSync(path, 
 export const appendFile = async (path, text, encoding) => fs.appendFileSync(path, text, encoding);
 
 export const readDir = async folder =>
-  fs
-    .readdirSync(folder)
-    .map(name => ({
-      name,
-      path: `${folder}/${name}`,
-      mtime: fs.statSync(`${folder}/${name}`).mtime,
-    }));
+  fs.readdirSync(folder).map(name => ({
+    name,
+    path: `${folder}/${name}`,
+    mtime: fs.statSync(`${folder}/${name}`).mtime,
+  }));
 
 async function slice(from, to, start, end) {
   const part = Buffer.allocUnsafe(end - start);

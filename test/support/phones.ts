@@ -2,6 +2,8 @@ import {test as base, expect} from '@playwright/test';
 import {launchChromium} from '../../dev/browser/chromium';
 import {MediaNetwork} from '../../dev/browser/MediaNetwork';
 import {Phone} from '../../dev/browser/Phone';
+import {onFirestoreMessage} from './firestoreTraffic';
+import {hasIndex, shapeOf} from './indexes';
 
 export {expect};
 
@@ -26,9 +28,15 @@ export const test = base.extend({
 
   phoneOf: async ({browser, network, handset}, provide, testInfo) => {
     const phones = [];
+    const queries = [];
     await provide(async (owner, settings) => {
       const phone = await Phone.open(browser, network, {owner, ...handset, ...settings});
       phones.push(phone);
+      onFirestoreMessage(
+        phone.page,
+        'Listen',
+        ({addTarget}) => addTarget?.query && queries.push(shapeOf(addTarget.query.structuredQuery)),
+      );
       return phone;
     });
     for (const [index, {page, name}] of phones.entries()) {
@@ -37,6 +45,10 @@ export const test = base.extend({
       }
       await page.context().close();
     }
+    expect(
+      queries.filter(query => !hasIndex(query)),
+      'queries with no index',
+    ).toEqual([]);
     expect(
       phones.flatMap(({errors}) => errors.map(({stack}) => stack)),
       'uncaught errors',

@@ -18,8 +18,7 @@ jest.mock('../../src/services/backend/firebase', () => ({
   recordAt: path => path,
 }));
 jest.mock('../../src/services/backend/network', () => ({network: {subscribe: () => () => {}}}));
-jest.mock('../../src/utils/appState', () => ({onResume: () => () => {}}));
-jest.mock('../../src/services/files/fileRecords', () => ({deleteIfUnused: async () => {}}));
+jest.mock('../../src/services/files/fileRecords', () => ({tidyLater: async () => {}}));
 jest.mock('../../src/services/files/teamFiles', () => ({}));
 jest.mock('../../src/services/library/exercises', () => ({}));
 jest.mock('../../src/services/messages/sending', () => ({}));

@@ -19,6 +19,8 @@ export class NativeEventEmitter {
   addListener = device.events.addListener.bind(device.events);
 }
 
+export const DeviceEventEmitter = new NativeEventEmitter();
+
 export const requireNativeComponent = () => VideoElement;
 
 export const PermissionsAndroid = {

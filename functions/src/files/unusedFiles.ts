@@ -1,18 +1,17 @@
-import {NOT_ENDED} from '@rallykin/core';
 import {callable} from '../callable';
-import {exercises, journalEntries, programItems} from '../database';
+import {db, exercises, journalEntries, programItems} from '../database';
 
 async function isInUse(storageKey: string) {
   const uses = await Promise.all(
     [
       exercises.where('fileKeys', 'array-contains', storageKey),
-      programItems
-        .where('fileKeys', 'array-contains', storageKey)
-        .where('endedOn', '==', NOT_ENDED),
+      programItems.where('fileKeys', 'array-contains', storageKey),
       journalEntries.where('photo.storageKey', '==', storageKey),
     ].map(users => users.limit(1).get()),
   );
-  return uses.some(({empty}) => !empty);
+  const wasSentInAMessage =
+    (await db.doc(`files/${storageKey}`).get()).get('conversationIds')?.length > 0;
+  return wasSentInAMessage || uses.some(({empty}) => !empty);
 }
 
 export const findUnusedFiles = callable('findUnusedFiles', async ({storageKeys}, {uid}) => {

@@ -1,5 +1,5 @@
 import {onDocumentWritten} from 'firebase-functions/firestore';
-import {firstName, fromStored, programChange, type ProgramItem} from '@rallykin/core';
+import {firstName, fromStored, programChange, schedule, type ProgramItem} from '@rallykin/core';
 import {inTransaction, memberRow, notices, readOne} from '../database';
 import {readRoster} from '../teams/roster';
 import {refreshSummary} from './summaries';
@@ -41,7 +41,8 @@ export const followItem = onDocumentWritten(
       item => item && fromStored<ProgramItem>(item),
     );
     if (after) {
-      await Promise.all([noticeChange(before, after), refreshSummary(after.teamId)]);
+      const [was, is] = [before, after].map(item => item && JSON.stringify(schedule.parse(item)));
+      await Promise.all([noticeChange(before, after), was !== is && refreshSummary(after.teamId)]);
     }
   },
 );

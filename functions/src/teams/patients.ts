@@ -1,4 +1,4 @@
-import {seatRefusal, type Seat, type Team} from '@rallykin/core';
+import {seatRefusal, teamZone, type Seat, type Team} from '@rallykin/core';
 import {readAccount} from '../accounts/readAccount';
 import {callable, refuse, refuseIf} from '../callable';
 import {emptyConversation} from '../conversations/records';
@@ -9,7 +9,7 @@ import {readOwnRoster} from './roster';
 
 const patientSeat: Seat = {role: 'patient', discipline: null};
 
-export const addPatient = callable('addPatient', ({teamId, ...details}, {uid}) =>
+export const addPatient = callable('addPatient', ({teamId, timeZone, ...details}, {uid}) =>
   inTransaction(async tx => {
     const account = await readAccount(tx, uid);
     const {discipline} = account.profile ?? refuse('notTherapist');
@@ -28,6 +28,7 @@ export const addPatient = callable('addPatient', ({teamId, ...details}, {uid}) =
       v: 1,
       id: teamId,
       ...details,
+      ...teamZone(timeZone),
       patientUserId: null,
       patientJoinedAt: null,
       status: 'active',

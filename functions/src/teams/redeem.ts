@@ -3,6 +3,7 @@ import {
   findMember,
   offeredSeat,
   seatRefusal,
+  teamZone,
   type Invite,
   type RefusalReason,
 } from '@rallykin/core';
@@ -64,7 +65,7 @@ export const redeemInvite = callable('redeemInvite', ({code, displayName, timeZo
     const patient = seat.role === 'patient' && {
       patientUserId: uid,
       patientJoinedAt: Date.now(),
-      timeZone,
+      ...teamZone(timeZone),
     };
     const user = {...account.user, displayName: account.user.displayName || displayName};
 

@@ -1,11 +1,15 @@
 import {format, parseISO} from 'date-fns';
-import {formatInTimeZone} from 'date-fns-tz';
+import {formatInTimeZone, getTimezoneOffset} from 'date-fns-tz';
 
 // A day is YYYY-MM-DD text. Stepping and weekdays use UTC, which has no clock changes.
 const DAY_MS = 86_400_000;
 
 export const dayAt = (instant: number, timeZone: string) =>
   formatInTimeZone(instant, timeZone, 'yyyy-MM-dd');
+
+export const isKnownZone = (timeZone: string) => !Number.isNaN(getTimezoneOffset(timeZone));
+
+export const offsetOf = (timeZone: string) => formatInTimeZone(Date.now(), timeZone, 'xxx');
 
 export const addDays = (day: string, count: number) =>
   new Date(Date.parse(day) + count * DAY_MS).toISOString().slice(0, 10);

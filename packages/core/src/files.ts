@@ -46,13 +46,24 @@ export const attachment = z.object({
   v: version,
   id: recordId,
   storageKey: recordId,
-  sizeBytes: z.int(),
+  sizeBytes: fileSecret.shape.sizeBytes,
   wrappedKey: z.string(),
   nonce: z.string(),
   /** What it is wrapped with: its owner's public key, or the id of a team's sharing key. */
   keyId: z.string(),
 });
 export type Attachment = z.infer<typeof attachment>;
+
+const isAttachment = (value: unknown) => attachment.safeParse(value).success;
+
+/** Rules cannot look inside a list, so a malformed attachment is dropped as its record is read. */
+export function withSoundAttachments<T>(record: T): T {
+  const {attachments, photo} = record as {attachments?: unknown[]; photo?: unknown};
+  if (attachments) {
+    return {...record, attachments: attachments.filter(isAttachment)};
+  }
+  return photo && !isAttachment(photo) ? {...record, photo: null} : record;
+}
 
 export function sizeInWords(bytes: number) {
   const kilobytes = Math.ceil(bytes / 1024);

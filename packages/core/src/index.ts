@@ -13,6 +13,7 @@ export * from './messages';
 export * from './notices';
 export * from './program';
 export * from './progress';
+export * from './recordConverter';
 export * from './records';
 export * from './refusals';
 export * from './requests';

@@ -1,5 +1,4 @@
 import {z} from 'zod';
-import {discipline} from './disciplines';
 import {attachment} from './files';
 import {DOSE_LIMITS, prescription} from './program';
 import {calendarDay, instant, recordId, version} from './records';

@@ -29,7 +29,7 @@ function differences(before: ProgramItem, after: ProgramItem) {
         : 'It has no end date now.'),
     changed(item => item.title) && `It used to be called “${before.title}”.`,
     changed(item => item.instructions) && 'The instructions have changed.',
-    changed(item => item.fileKeys.join()) && 'Its files have changed.',
+    changed(item => JSON.stringify(item.fileKeys)) && 'Its files have changed.',
   ].filter(sentence => sentence !== false);
 }
 

@@ -4,7 +4,7 @@ import type {ExerciseLog, JournalEntry} from './journal';
 import {schedule, type Schedule} from './program';
 import {calendarDay, recordId, version} from './records';
 import {isDue, revisionOn} from './schedule';
-import type {Team} from './teams';
+import {zoneOf, type Team} from './teams';
 
 export const PERIODS = [7, 30, 90] as const;
 
@@ -23,11 +23,8 @@ export function doneDaysIn(logs: Pick<ExerciseLog, 'programItemId' | 'date' | 'u
   return done;
 }
 
-export const joinedDay = ({
-  patientJoinedAt,
-  timeZone,
-}: Pick<Team, 'patientJoinedAt' | 'timeZone'>) =>
-  patientJoinedAt === null ? null : dayAt(patientJoinedAt, timeZone);
+export const joinedDay = (team: Team) =>
+  team.patientJoinedAt === null ? null : dayAt(team.patientJoinedAt, zoneOf(team));
 
 export interface Period {
   today: string;

@@ -49,9 +49,3 @@ function writeValue(value: unknown, isInstant: boolean): unknown {
 export const fromStored = <T>(stored: object) => readValue(stored) as T;
 
 export const toStored = (record: object) => writeValue(record, false) as Record<string, any>;
-
-/** Fits both the client SDK's and the Admin SDK's withConverter. */
-export const recordConverter = <T>() => ({
-  toFirestore: (record: unknown) => toStored(record as object),
-  fromFirestore: (snapshot: {data(): object}) => fromStored<T>(snapshot.data()),
-});

@@ -37,7 +37,7 @@ export const requests = {
   leaveCall: z.object({callId: recordId, instance: recordId.nullable()}),
   getIceSettings: z.object({}),
 
-  /** Which of one's own files no exercise, current item or entry uses any more. */
+  /** Which of one's own files no exercise, item, entry or message uses any more. */
   findUnusedFiles: z.object({storageKeys: z.array(recordId).max(50)}),
 };
 

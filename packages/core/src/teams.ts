@@ -1,7 +1,7 @@
-import {getTimezoneOffset} from 'date-fns-tz';
 import {z} from 'zod';
 import {publicKey, role, type Seat} from './accounts';
 import {dateOfBirth} from './dateOfBirth';
+import {isKnownZone, offsetOf} from './days';
 import {discipline, disciplineFacts} from './disciplines';
 import {inviteCode} from './codes';
 import {instant, recordId, version} from './records';
@@ -12,7 +12,7 @@ export const INVITE_LIFETIME_MS = 7 * 24 * 3_600_000;
 const timeZone = z
   .string()
   .regex(/^[\w/+:-]{1,64}$/, {error: 'That is not a time zone.', abort: true})
-  .refine(zone => !Number.isNaN(getTimezoneOffset(zone)), 'That is not a time zone.');
+  .refine(isKnownZone, 'That is not a time zone.');
 
 const optionalLine = (longest: number) =>
   textLine(longest)
@@ -30,6 +30,8 @@ export const team = z.object({
   conditionTitle: optionalLine(160),
   /** The patient's. Everyone sees the patient's day. */
   timeZone,
+  /** Such as "+02:00", for a phone too old to know the zone's name. */
+  utcOffset: z.string(),
   status: z.enum(['active', 'archived']),
   memberIds: z.array(recordId),
   /** Rises whenever the members or their keys change. */
@@ -39,6 +41,12 @@ export const team = z.object({
   createdAt: instant,
 });
 export type Team = z.infer<typeof team>;
+
+export type TeamZone = Pick<Team, 'timeZone' | 'utcOffset'>;
+
+export const teamZone = (zone: string): TeamZone => ({timeZone: zone, utcOffset: offsetOf(zone)});
+
+export const zoneOf = (of: TeamZone) => (isKnownZone(of.timeZone) ? of.timeZone : of.utcOffset);
 
 export const patientDetails = team.pick({
   patientName: true,

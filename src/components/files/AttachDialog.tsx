@@ -24,7 +24,16 @@ interface Props {
   onClose(): void;
 }
 
-function Sources({sources = ['photo', 'video', 'document'], onSealed, onClose}: Props) {
+interface SourcesProps extends Props {
+  onPicking(isPicking: boolean): void;
+}
+
+function Sources({
+  sources = ['photo', 'video', 'document'],
+  onSealed,
+  onClose,
+  onPicking,
+}: SourcesProps) {
   const {vault} = useAccount();
   const [progress, setProgress] = useState(0);
   const [signal] = useState({aborted: false});
@@ -35,7 +44,8 @@ function Sources({sources = ['photo', 'video', 'document'], onSealed, onClose}: 
     };
   }, [signal]);
   const attach = useAction(async (source: FileSource) => {
-    const picked = await pickFile(source);
+    onPicking(true);
+    const picked = await pickFile(source).finally(() => onPicking(false));
     if (picked) {
       onSealed(await vault.seal(picked, {signal, onProgress: setProgress}));
       onClose();
@@ -62,7 +72,7 @@ function Sources({sources = ['photo', 'video', 'document'], onSealed, onClose}: 
 }
 
 // A lost phone must not lose a library, so a therapist saves a recovery code before any upload.
-function TherapistSources(props: Props) {
+function TherapistSources(props: SourcesProps) {
   const navigation = useNavigation();
   const account = useAccount();
   const backups = useLive(liveBackups(account.user.id));
@@ -87,13 +97,11 @@ function TherapistSources(props: Props) {
 
 /** Picks a file, and hands it over encrypted. */
 export function AttachDialog(props: Props) {
+  const [isPicking, onPicking] = useState(false);
+  const Content = useAccount().user.role === 'therapist' ? TherapistSources : Sources;
   return (
-    <Dialog title="Add a file" onClose={props.onClose}>
-      {useAccount().user.role === 'therapist' ? (
-        <TherapistSources {...props} />
-      ) : (
-        <Sources {...props} />
-      )}
+    <Dialog title="Add a file" onClose={props.onClose} holdsPicker={isPicking}>
+      <Content {...props} onPicking={onPicking} />
       <Button label="Cancel" kind="plain" onPress={props.onClose} />
     </Dialog>
   );

@@ -1,6 +1,7 @@
 import {useCallback, useEffect, useRef, useState} from 'react';
 import {viewDocument} from '@react-native-documents/viewer';
-import {Image, useWindowDimensions} from 'react-native';
+import {useNavigation} from '@react-navigation/native';
+import {Image} from 'react-native';
 import {kindOf, type FileSecret} from '@rallykin/core';
 import {useAccount} from '../../context/Account';
 import {PlainProblem, sentenceFor} from '../../services/backend/problems';
@@ -9,7 +10,6 @@ import {radius, themedStyles} from '../../theme';
 import {unawaited} from '../../utils/inTurn';
 import {Button} from '../Button';
 import {Problem} from '../Callout';
-import {Dialog} from '../Dialog';
 import {ProgressBar} from '../ProgressBar';
 import {Tappable} from '../Tappable';
 import {FileRow} from './FileRow';
@@ -67,21 +67,11 @@ function useDecryptedCopy(file: FileSecret) {
 }
 
 function Photo({uri, name}: {uri: string; name: string}) {
-  const styles = useStyles();
-  const [enlarged, setEnlarged] = useState(false);
-  const height = useWindowDimensions().height * 0.6;
+  const navigation = useNavigation();
   return (
-    <>
-      <Tappable name={`Enlarge ${name}`} onPress={() => setEnlarged(true)}>
-        <Image source={{uri}} resizeMode="contain" style={styles.photo} />
-      </Tappable>
-      {enlarged && (
-        <Dialog title="Photo" onClose={() => setEnlarged(false)}>
-          <Image source={{uri}} resizeMode="contain" style={{height}} />
-          <Button label="Close" onPress={() => setEnlarged(false)} />
-        </Dialog>
-      )}
-    </>
+    <Tappable name={`Enlarge ${name}`} onPress={() => navigation.navigate('Photo', {uri})}>
+      <Image source={{uri}} resizeMode="contain" style={useStyles().photo} />
+    </Tappable>
   );
 }
 

@@ -28,6 +28,8 @@ export function VideoPlayer({uri}: {uri: string}) {
           ref={player}
           source={{uri}}
           paused={!playing || !isInFront}
+          // Otherwise, on iOS, a paused player takes the microphone from a call above it.
+          disableAudioSessionManagement={!isInFront}
           resizeMode="contain"
           ignoreSilentSwitch="ignore"
           onProgress={({currentTime, seekableDuration}) =>

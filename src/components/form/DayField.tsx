@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import DateTimePicker from '@react-native-community/datetimepicker';
 import {format, parseISO} from 'date-fns';
 import {useController, type FieldValues} from 'react-hook-form';
@@ -19,6 +19,16 @@ interface Props<Values extends FieldValues> extends FieldOf<Values> {
 export function DayField<Values extends FieldValues>({label, today, none, ...of}: Props<Values>) {
   const {field, fieldState} = useController(of);
   const [choosing, setChoosing] = useState(false);
+  const {onChange} = field;
+  // Android's picker starts afresh whenever one of these is a new function.
+  const close = useCallback(() => setChoosing(false), []);
+  const choose = useCallback(
+    (_: unknown, date: Date) => {
+      close();
+      onChange(format(date, 'yyyy-MM-dd'));
+    },
+    [close, onChange],
+  );
   const shown = field.value ? sentenceCase(dayFrom(today, field.value, 'EEE d MMMM yyyy')) : none!;
   return (
     <Labelled label={label} error={fieldState.error?.message}>
@@ -35,11 +45,8 @@ export function DayField<Values extends FieldValues>({label, today, none, ...of}
           display={Platform.OS === 'ios' ? 'inline' : 'default'}
           value={parseISO(field.value ?? today)}
           minimumDate={parseISO(today)}
-          onDismiss={() => setChoosing(false)}
-          onValueChange={(_, date) => {
-            setChoosing(false);
-            field.onChange(format(date, 'yyyy-MM-dd'));
-          }}
+          onDismiss={close}
+          onValueChange={choose}
         />
       )}
       {none && field.value && (

@@ -26,9 +26,8 @@ export function SelectField<Values extends FieldValues>(props: Props<Values>) {
           dropdownIconColor={colors.link}
           style={styles.picker}
           itemStyle={styles.wheelItem}>
-          <Picker.Item label="Choose one" value="" />
-          {Object.entries(options).map(([value, words]) => (
-            <Picker.Item key={value} label={words} value={value} />
+          {Object.entries({'': 'Choose one', ...options}).map(([value, words]) => (
+            <Picker.Item key={value} label={words} value={value} style={styles.menuItem} />
           ))}
         </Picker>
       </FieldBox>
@@ -46,5 +45,6 @@ const useStyles = themedStyles(({colors, target, text}) => ({
     color: colors.text,
     fontSize: text.body,
   },
+  menuItem: {fontSize: text.body},
   wheelItem: {height: 132, color: colors.text, fontSize: text.body},
 }));

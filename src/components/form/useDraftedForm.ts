@@ -1,31 +1,40 @@
 import {useEffect} from 'react';
 import type {DefaultValues, FieldValues} from 'react-hook-form';
+import {v4 as uuid} from 'uuid';
 import type {z} from 'zod';
 import {useAccount} from '../../context/Account';
 import {useCheckedForm} from './useCheckedForm';
 
-const drafts = new Map<string, FieldValues>();
-
-/** A checked form that brings back what was typed if the person goes Back and returns. */
+/**
+ * A checked form that brings back what was typed if the person goes Back and returns. `save` gets
+ * the same `attemptId` until it succeeds, so that saving again after a lost reply adds nothing twice.
+ */
 export function useDraftedForm<Typed extends FieldValues, Clean>(
   name: string,
   schema: z.ZodType<Clean, Typed>,
   defaultValues: DefaultValues<NoInfer<Typed>>,
-  save: (values: Clean) => Promise<unknown>,
+  save: (values: Clean, attemptId: string) => Promise<unknown>,
 ) {
-  const key = `${useAccount().user.id} ${name}`;
-  const form = useCheckedForm(schema, {...defaultValues, ...drafts.get(key)}, async clean => {
-    await save(clean);
-    drafts.delete(key);
-  });
+  const {drafts} = useAccount();
+  const form = useCheckedForm(
+    schema,
+    {...defaultValues, ...drafts.get(name)?.values},
+    async clean => {
+      const {values, attemptId = uuid()} = drafts.get(name) ?? {};
+      drafts.set(name, {values, attemptId});
+      await save(clean, attemptId);
+      drafts.delete(name);
+    },
+  );
   const {subscribe} = form;
   useEffect(
     () =>
       subscribe({
         formState: {values: true},
-        callback: ({values, name: edited}) => edited && drafts.set(key, values),
+        callback: ({values, name: edited}) =>
+          edited && drafts.set(name, {...drafts.get(name), values}),
       }),
-    [key, subscribe],
+    [drafts, name, subscribe],
   );
   return form;
 }

@@ -1,5 +1,7 @@
 import {Component, type ReactNode} from 'react';
 import {BrandBar, Button, Explanation, Screen} from '../../components';
+import {network} from '../../services/backend/network';
+import {mirror} from '../../services/offline/mirror';
 
 /** Shows a way back, in place of a blank screen, when drawing the app fails. */
 export class CrashGuard extends Component<{children: ReactNode}> {
@@ -8,7 +10,11 @@ export class CrashGuard extends Component<{children: ReactNode}> {
   static getDerivedStateFromError = () => ({crashed: true});
 
   render() {
-    const startAgain = () => this.setState({crashed: false});
+    // A bad record in the mirror would crash every start. Offline, the mirror is all there is.
+    const startAgain = async () => {
+      await (network.get().online && mirror.clear().catch(() => {}));
+      this.setState({crashed: false});
+    };
     return this.state.crashed ? (
       <Screen
         header={<BrandBar />}

@@ -20,6 +20,7 @@ import {useLive, useStore} from '../../context/hooks';
 import {liveTherapistProfile} from '../../services/account/account';
 import {signOutAndTidy} from '../../services/account/leaving';
 import {liveBackups} from '../../services/keys/recovery';
+import {RefusedWork} from './RefusedWork';
 
 const links = [
   {route: 'EditName', icon: 'pencil', title: 'Change my name'},
@@ -34,7 +35,7 @@ function ProfileCards() {
   const navigation = useNavigation();
   const account = useAccount();
   const {user, keyring} = account;
-  const unsentCount = useUnsent().length;
+  const unsentCount = useUnsent().filter(({kind}) => kind !== 'tidying').length;
   const backups = useLive(liveBackups(user.id)).value;
   useStore(keyring);
   const profile = useLive(user.role === 'therapist' ? liveTherapistProfile(user.id) : null).value;
@@ -57,6 +58,7 @@ function ProfileCards() {
           />
         )}
       </Card>
+      <RefusedWork />
       <Card>
         {links.map(({route, icon, title}) => (
           <ListRow

@@ -24,7 +24,7 @@ export function DayDialog({rehab, day, days, marked, records, onChooseDay, onClo
     <Dialog title={dayInWords(day, 'EEEE d MMMM')} onClose={onClose}>
       {marked?.has(day) && <Badge icon="caret-down" label="The program changed on this day" />}
       {ofDay.map(record => (
-        <JournalCard key={record.id} rehab={rehab} record={record} />
+        <JournalCard key={record.id} rehab={rehab} record={record} readOnly />
       ))}
       {ofDay.length === 0 && <EmptyBox icon="book" title="Nothing was logged on this day" />}
       <Row spread gap="s">

@@ -69,7 +69,13 @@ function ChangeOrUndo({thing, onChange, onUndo}: ChangeProps) {
   );
 }
 
-export function LogCard({rehab, log}: {rehab: Rehab; log: ExerciseLog}) {
+interface CardProps {
+  rehab: Rehab;
+  /** Inside a dialog, which must not open another. */
+  readOnly?: boolean;
+}
+
+export function LogCard({rehab, log, readOnly}: CardProps & {log: ExerciseLog}) {
   const navigation = useNavigation();
   const account = useAccount();
   const author = useMember(rehab, log.loggedBy);
@@ -77,13 +83,13 @@ export function LogCard({rehab, log}: {rehab: Rehab; log: ExerciseLog}) {
   const item = rehab.items.find(({id}) => id === itemId);
   const aim = item && revisionOn(item, date)?.sets;
   const facts = [
-    sentenceCase(dayFrom(rehab.today, date, 'EEE d MMMM')),
+    dayFrom(rehab.today, date, 'EEE d MMM'),
     aim && setsDone < aim ? `${setsDone} of ${aim} sets` : counted(setsDone, 'set'),
     repsDone && counted(repsDone, 'rep'),
     minutesDone && counted(minutesDone, 'minute'),
-    pain !== null && `pain\u00A0${pain}`,
-    effort !== null && `effort\u00A0${effort}`,
   ];
+  const scores = [pain !== null && `pain ${pain}`, effort !== null && `effort ${effort}`];
+  const lines = [facts, scores].map(line => sentenceCase(line.filter(Boolean).join(' · ')));
   return (
     <Card dense>
       <ListRow
@@ -91,7 +97,7 @@ export function LogCard({rehab, log}: {rehab: Rehab; log: ExerciseLog}) {
           <IconDisc icon={seatIcons[item?.discipline ?? 'therapist']} tint={item?.discipline} />
         }
         title={item?.title ?? 'An earlier exercise'}
-        detail={facts.filter(Boolean).join(' · ')}
+        detail={lines.join('\n').trim()}
       />
       {log.note !== '' && <AppText>{log.note}</AppText>}
       {log.onBehalf && (
@@ -100,8 +106,8 @@ export function LogCard({rehab, log}: {rehab: Rehab; log: ExerciseLog}) {
           label={`${author ? `${firstName(author.displayName)}: ` : ''}logged by family member`}
         />
       )}
-      <UnsentMark id={log.id} />
-      {log.loggedBy === account.user.id && date >= addDays(rehab.today, -1) && (
+      {!readOnly && <UnsentMark id={log.id} />}
+      {!readOnly && log.loggedBy === account.user.id && date >= addDays(rehab.today, -1) && (
         <ChangeOrUndo
           thing="log"
           onChange={() => navigation.navigate('LogExercise', {teamId, itemId, day: date})}
@@ -112,7 +118,7 @@ export function LogCard({rehab, log}: {rehab: Rehab; log: ExerciseLog}) {
   );
 }
 
-export function EntryCard({rehab, entry}: {rehab: Rehab; entry: JournalEntry}) {
+export function EntryCard({rehab, entry, readOnly}: CardProps & {entry: JournalEntry}) {
   const navigation = useNavigation();
   const account = useAccount();
   const {colors} = useLook();
@@ -122,12 +128,12 @@ export function EntryCard({rehab, entry}: {rehab: Rehab; entry: JournalEntry}) {
       <ListRow
         leading={<MoodFace mood={mood} color={colors.series.mood} size={48} />}
         title={`Feeling ${moodWord(mood).toLowerCase()}`}
-        detail={sentenceCase(dayFrom(rehab.today, entry.date, 'EEE d MMMM'))}
+        detail={sentenceCase(dayFrom(rehab.today, entry.date, 'EEE d MMM'))}
       />
       {text !== '' && <AppText>{text}</AppText>}
       {photo && <TeamFiles teamId={teamId} attachments={[photo]} />}
-      <UnsentMark id={entry.id} />
-      {entry.authorId === account.user.id && (
+      {!readOnly && <UnsentMark id={entry.id} />}
+      {!readOnly && entry.authorId === account.user.id && (
         <ChangeOrUndo
           thing="entry"
           onChange={() => navigation.navigate('WriteEntry', {teamId, entryId: entry.id})}
@@ -138,9 +144,5 @@ export function EntryCard({rehab, entry}: {rehab: Rehab; entry: JournalEntry}) {
   );
 }
 
-export const JournalCard = ({rehab, record}: {rehab: Rehab; record: ExerciseLog | JournalEntry}) =>
-  'mood' in record ? (
-    <EntryCard rehab={rehab} entry={record} />
-  ) : (
-    <LogCard rehab={rehab} log={record} />
-  );
+export const JournalCard = ({record, ...card}: CardProps & {record: ExerciseLog | JournalEntry}) =>
+  'mood' in record ? <EntryCard {...card} entry={record} /> : <LogCard {...card} log={record} />;

@@ -55,6 +55,7 @@ function EntryForm({rehab, navigation, route}: RouteProps<'WriteEntry'> & {rehab
   return (
     <Screen
       header={<BackBar title={TITLE} />}
+      pinActions
       actions={
         <SaveButton form={{...form, problem: form.problem ?? fieldState.error?.message ?? null}} />
       }>

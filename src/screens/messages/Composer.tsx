@@ -12,9 +12,10 @@ import {
   Tappable,
   TextBox,
   useDraftedForm,
+  useLargeText,
 } from '../../components';
 import {useAccount} from '../../context/Account';
-import {useOnline} from '../../context/hooks';
+import {useOnline, useStore} from '../../context/hooks';
 import {sendMessage} from '../../services/messages/sending';
 import {radius, space, themedStyles} from '../../theme';
 import {readersInWords} from './conversationWords';
@@ -24,14 +25,17 @@ const blank = {text: '', file: null};
 
 export function Composer({
   conversation,
-  readers,
+  others,
 }: {
   conversation: Conversation;
-  readers: TeamMember[];
+  others: TeamMember[];
 }) {
   const styles = useStyles();
   const account = useAccount();
   const online = useOnline();
+  const isCramped = useLargeText();
+  useStore(account.pins);
+  const readers = account.pins.unblocked(others);
   const [attaching, setAttaching] = useState(false);
   const form = useDraftedForm(
     `message ${conversation.id}`,
@@ -44,7 +48,8 @@ export function Composer({
   );
   const {field: text, fieldState} = useController({control: form.control, name: 'text'});
   const {field: file} = useController({control: form.control, name: 'file'});
-  const canSend = online && (text.value.trim() !== '' || file.value !== null);
+  const canSend = online && readers.length > 0 && (text.value.trim() !== '' || file.value !== null);
+  const sendInk = canSend ? 'onAction' : 'textMuted';
   return (
     <Column gap="s" style={styles.composer}>
       <AppText variant="small" color="textMuted" centred maxFontSizeMultiplier={1.2}>
@@ -72,7 +77,13 @@ export function Composer({
           disabled={!canSend}
           onPress={form.submit}
           style={[styles.round, canSend ? styles.ready : styles.idle]}>
-          <Icon name="send" color={canSend ? 'onAction' : 'placeholder'} />
+          {isCramped ? (
+            <Icon name="send" color={sendInk} />
+          ) : (
+            <AppText variant="label" bold color={sendInk} style={styles.send}>
+              Send
+            </AppText>
+          )}
         </Tappable>
       </Row>
       {attaching && <AttachDialog onSealed={file.onChange} onClose={() => setAttaching(false)} />}
@@ -89,8 +100,9 @@ const useStyles = themedStyles(({colors, target}) => ({
     backgroundColor: colors.card,
   },
   line: {alignItems: 'flex-end'},
-  input: {minHeight: target, maxHeight: 132},
+  input: {minHeight: target, maxHeight: 132, paddingVertical: (target - 24) / 2},
   round: {alignItems: 'center', borderRadius: radius.round, backgroundColor: colors.inset},
+  send: {paddingHorizontal: space.l},
   ready: {backgroundColor: colors.action},
   idle: {backgroundColor: colors.divider},
 }));

@@ -54,7 +54,7 @@ export function Conversation({route}: RouteProps<'Conversation'>) {
       <ScreenFrame header={header}>
         <Timeline conversation={conversation} roster={roster} />
         {isOpen ? (
-          <Composer conversation={conversation} readers={others} />
+          <Composer conversation={conversation} others={others} />
         ) : (
           <Callout
             text={

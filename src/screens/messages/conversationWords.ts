@@ -32,5 +32,5 @@ export function readersInWords(readers: TeamMember[]) {
   });
   return groups.length > 0
     ? `${listInWords(groups)} will read this`
-    : 'Nobody else is in the team yet';
+    : 'Nobody else can read this yet';
 }

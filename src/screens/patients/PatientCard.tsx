@@ -1,10 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {
   adherence,
+  adherenceInWords,
   dayAt,
   dayFrom,
   joinedDay,
   percentInWords,
+  zoneOf,
   type Team,
   type TeamSummary,
 } from '@rallykin/core';
@@ -22,7 +24,7 @@ function figuresFor({team, summary, now}: Props) {
   if (!summary || team.status === 'archived' || team.patientJoinedAt === null) {
     return null;
   }
-  const today = dayAt(now, team.timeZone);
+  const today = dayAt(now, zoneOf(team));
   const week = adherence(summary.schedules, summary.doneDays, {
     today,
     length: 7,
@@ -32,7 +34,7 @@ function figuresFor({team, summary, now}: Props) {
     percent: percentInWords(week),
     share: (week.percent ?? 0) / 100,
     color: (week.percent ?? 100) < NEEDS_A_LOOK_BELOW ? ('warning' as const) : ('link' as const),
-    count: week.due === 0 ? 'Nothing due in 7 days' : `${week.done} of ${week.due} in 7 days`,
+    count: week.due === 0 ? 'Nothing due in 7 days' : `7 days: ${adherenceInWords(week)}`,
     journal: `Journal: ${summary.lastJournalDay ? dayFrom(today, summary.lastJournalDay) : 'none yet'}`,
   };
 }

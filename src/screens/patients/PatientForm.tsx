@@ -1,5 +1,4 @@
-import {useState} from 'react';
-import {v4 as uuid} from 'uuid';
+import {v5 as uuidFrom} from 'uuid';
 import type {z} from 'zod';
 import {dateOfBirthBoxes, patientDetails} from '@rallykin/core';
 import {
@@ -24,7 +23,7 @@ interface Props {
   title: string;
   draft: string;
   details?: Details;
-  onSave(details: Details): Promise<void>;
+  onSave(details: Details, attemptId: string): Promise<void>;
 }
 
 function PatientForm({title, draft, details, onSave}: Props) {
@@ -54,8 +53,9 @@ function PatientForm({title, draft, details, onSave}: Props) {
 }
 
 export function AddPatient({navigation}: RouteProps<'AddPatient'>) {
-  const [teamId] = useState(() => uuid());
-  const save = async (details: Details) => {
+  const save = async (details: Details, attemptId: string) => {
+    // Another person typed over a failed attempt's draft must not take over its team.
+    const teamId = uuidFrom(`${details.patientName} ${details.dateOfBirth}`, attemptId);
     const invite = await addPatient({teamId, ...details});
     navigation.replace('InviteCode', {invite, patientName: details.patientName});
   };

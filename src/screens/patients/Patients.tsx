@@ -1,6 +1,6 @@
 import {useMemo, useState} from 'react';
 import {useNavigation} from '@react-navigation/native';
-import {dayAt, foldForSearch, matchesSearch, type Team} from '@rallykin/core';
+import {dayAt, foldForSearch, matchesSearch, zoneOf, type Team} from '@rallykin/core';
 import {
   Button,
   Card,
@@ -47,10 +47,10 @@ function useCaseload() {
     [allSummaries],
   );
   const loggedToday = useMemo(() => {
-    const zones = [...new Set(caseload?.map(({timeZone}) => timeZone))];
+    const zones = [...new Set(caseload?.map(zoneOf))];
     const todays = new Map(zones.map(zone => [zone, dayAt(now, zone)]));
     return caseload?.filter(
-      team => summaries.get(team.id)?.lastJournalDay === todays.get(team.timeZone),
+      team => summaries.get(team.id)?.lastJournalDay === todays.get(zoneOf(team)),
     ).length;
   }, [caseload, summaries, now]);
   return {teams, caseload, summaries, loggedToday: allSummaries && loggedToday, now};
@@ -119,8 +119,14 @@ export function Patients() {
             <EmptyBox
               icon="people"
               title="No patients yet – Add patient"
-              text="Each patient gets a team, and a code to join it with."
-            />
+              text="Or join a colleague’s team with their code.">
+              <Button
+                label="Enter a code"
+                icon="ticket"
+                kind="outlined"
+                onPress={() => navigation.navigate('EnterCode')}
+              />
+            </EmptyBox>
           )}
         </Card>
       )}

@@ -1,5 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
-import {addDays, doseInWords, findMember, weekdaysInWords, type ProgramItem} from '@rallykin/core';
+import {
+  addDays,
+  doseInWords,
+  findMember,
+  logId,
+  weekdaysInWords,
+  type ProgramItem,
+} from '@rallykin/core';
 import {
   AppText,
   BackBar,
@@ -24,27 +31,51 @@ import {WithItem} from './WithRehab';
 interface Props {
   rehab: Rehab;
   item: ProgramItem;
+  /** The day whose row was tapped. */
+  openedFor?: string;
 }
 
-function LogButtons({rehab: {today, joinedOn, done}, item}: Props) {
+function LogButtons({rehab: {today, joinedOn, done, logs}, item, openedFor}: Props) {
+  const ownId = useAccount().user.id;
   const navigation = useNavigation();
   const yesterday = addDays(today, -1);
-  const isOpen = (day: string) => day >= (joinedOn ?? day) && !done[item.id]?.includes(day);
+  const isOpen = (day: string) =>
+    day >= (joinedOn ?? day) &&
+    !logs.some(({id, undone}) => id === logId(item.id, day, ownId) && !undone);
   const log = (day: string) =>
     navigation.navigate('LogExercise', {teamId: item.teamId, itemId: item.id, day});
+  const isDone = (day: string) => done[item.id]?.includes(day);
+  if (openedFor !== today && openedFor !== yesterday) {
+    return (
+      <AppText color="textMuted" centred>
+        Only today and yesterday can be marked done.
+      </AppText>
+    );
+  }
   return (
     <>
-      {item.startDate <= yesterday && isOpen(yesterday) && (
-        <Button label="I did this yesterday" kind="plain" onPress={() => log(yesterday)} />
-      )}
-      {isOpen(today) && (
-        <Button label="Mark done" icon="checkmark-circle" shape="tall" onPress={() => log(today)} />
-      )}
+      {openedFor === today &&
+        item.startDate <= yesterday &&
+        isOpen(yesterday) &&
+        !isDone(yesterday) && (
+          <Button label="I did this yesterday" kind="plain" onPress={() => log(yesterday)} />
+        )}
+      {isOpen(openedFor) &&
+        (isDone(openedFor) ? (
+          <Button label="Add my own log" kind="outlined" onPress={() => log(openedFor)} />
+        ) : (
+          <Button
+            label={openedFor === today ? 'Mark done' : 'Mark done for yesterday'}
+            icon="checkmark-circle"
+            shape="tall"
+            onPress={() => log(openedFor)}
+          />
+        ))}
     </>
   );
 }
 
-function ItemDetails({rehab, item}: Props) {
+function ItemDetails({rehab, item, openedFor}: Props) {
   const {user} = useAccount();
   const {team, today} = rehab;
   const isTherapist = user.seats[team.id]?.role === 'therapist';
@@ -56,12 +87,13 @@ function ItemDetails({rehab, item}: Props) {
     item.therapistId === user.id &&
     team.status === 'active' && <ItemControls item={item} today={today} />
   ) : (
-    <LogButtons rehab={rehab} item={item} />
+    <LogButtons rehab={rehab} item={item} openedFor={openedFor} />
   );
   return (
     <Screen
       header={<BackBar title="Exercise" subtitle={therapist && `From ${therapist.displayName}`} />}
-      actions={actions}>
+      actions={actions}
+      pinActions>
       <Card>
         <Heading variant="title">{item.title}</Heading>
         <ListRow
@@ -84,6 +116,6 @@ function ItemDetails({rehab, item}: Props) {
 
 export const Item = ({route}: RouteProps<'Item'>) => (
   <WithItem {...route.params} title="Exercise">
-    {(rehab, item) => <ItemDetails rehab={rehab} item={item} />}
+    {(rehab, item) => <ItemDetails rehab={rehab} item={item} openedFor={route.params.day} />}
   </WithItem>
 );

@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {prescription} from '@rallykin/core';
 import {toast} from '../../components';
 import {useAccount, useUnsent} from '../../context/Account';
@@ -13,7 +12,7 @@ import {WithItem, WithRehab} from './WithRehab';
 export function Prescribe({navigation, route}: RouteProps<'Prescribe'>) {
   const {teamId, exerciseId} = route.params;
   const account = useAccount();
-  const [id] = useState(() => ownedId(account.user.id));
+
   const exercise = useLibrary().value?.find(one => one.id === exerciseId);
   const isUnsent = useUnsent('exercise').some(job => job.id === exerciseId);
   const title = exercise?.title ?? 'Prescribe';
@@ -25,10 +24,11 @@ export function Prescribe({navigation, route}: RouteProps<'Prescribe'>) {
           title={title}
           draft={exerciseId}
           initial={usualPrescription(rehab.today)}
-          onSave={async dose => {
+          onSave={async (dose, attemptId) => {
+            const id = ownedId(account.user.id, attemptId);
             if (!exercise || isUnsent) {
               throw new PlainProblem(
-                'This exercise is still uploading. Save again when it has finished.',
+                'This exercise has not been sent yet. Check it in your library.',
               );
             }
             await prescribe(account, exercise, {id, teamId, ...dose}, rehab.today);

@@ -39,7 +39,7 @@ interface Props {
   title: string;
   draft: string;
   initial: Prescription;
-  onSave(prescription: Prescription): Promise<void>;
+  onSave(prescription: Prescription, attemptId: string): Promise<void>;
 }
 
 export function PrescriptionForm({rehab: {team, today}, title, draft, initial, onSave}: Props) {

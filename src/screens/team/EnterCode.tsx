@@ -7,7 +7,7 @@ import {
   Problem,
   Screen,
   CodeField,
-  useCheckedForm,
+  useDraftedForm,
 } from '../../components';
 import {refusalIn} from '../../services/backend/problems';
 import {previewInvite} from '../../services/teams/invites';
@@ -17,7 +17,7 @@ import {AcceptInvite, type Offer} from './AcceptInvite';
 
 export function EnterCode({navigation}: RouteProps<'EnterCode'>) {
   const [offer, setOffer] = useState<Offer | null>(null);
-  const form = useCheckedForm(requests.previewInvite, {code: ''}, async ({code}) =>
+  const form = useDraftedForm('invite code', requests.previewInvite, {code: ''}, async ({code}) =>
     setOffer({code, ...(await previewInvite(code))}),
   );
   if (offer) {

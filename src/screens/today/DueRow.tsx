@@ -25,7 +25,7 @@ export function DueRow({rehab, item, day}: {rehab: Rehab; item: ProgramItem; day
       detail={mark && isCramped ? mark.label : doseInWords(item)}
       state={mark?.label}
       trailing={mark && !isCramped ? <Badge {...mark} centred /> : undefined}
-      onPress={() => navigation.navigate('Item', {teamId: item.teamId, itemId: item.id})}
+      onPress={() => navigation.navigate('Item', {teamId: item.teamId, itemId: item.id, day})}
     />
   );
 }

@@ -8,7 +8,7 @@ import {recordAt} from '../backend/firebase';
 import {Live} from '../backend/Live';
 import {liveRecord} from '../backend/liveRecords';
 import {confirmed, requireNetwork} from '../backend/network';
-import {PLAIN_FOLDER, remove} from '../files/disk';
+import {PLAIN_FOLDER, remove, removePickerLeftovers} from '../files/disk';
 import {FileVault} from '../files/FileVault';
 import {Keyring} from '../keys/Keyring';
 import {PinnedKeys} from '../keys/PinnedKeys';
@@ -27,8 +27,11 @@ async function openOnThisPhone(userId: string, media: MediaStore) {
     chosenSignUpPath(),
     // An app that was killed may have left a decrypted file behind.
     remove(PLAIN_FOLDER),
+    removePickerLeftovers(),
   ]);
-  return {keyring, pins, outbox, signUpPath, vault: new FileVault(userId, media)};
+  /** What has been typed into forms and not saved, by form. */
+  const drafts = new Map<string, {values?: object; attemptId?: string}>();
+  return {keyring, pins, outbox, signUpPath, drafts, vault: new FileVault(userId, media)};
 }
 
 export type Account = Awaited<ReturnType<typeof openOnThisPhone>> & {user: User};

@@ -51,7 +51,7 @@ const listenToRecord =
       snapshot => {
         const record = snapshot.data() ?? null;
         const json = JSON.stringify(record);
-        if ((record || !snapshot.metadata.fromCache) && json !== last) {
+        if ((last !== undefined || !snapshot.metadata.fromCache) && json !== last) {
           last = json;
           emit(record);
         }
@@ -60,12 +60,16 @@ const listenToRecord =
     );
   };
 
-/** A record that has not changed stays the same object, so it is not read or drawn again. */
+/**
+ * Gives only what the server has confirmed. A `hopeful` one also shows this phone's own writes at
+ * once. A record that has not changed stays the same object, so it is not read or drawn again.
+ */
 export const listenToQuery =
-  <T>(records: Query<T>): Listen<T[]> =>
+  <T>(records: Query<T>, {hopeful = false} = {}): Listen<T[]> =>
   (emit, fail) => {
     const known = new Map<string, T>();
     let answered = false;
+    let hasNews = true;
     return onSnapshot(
       records,
       WITH_METADATA,
@@ -74,8 +78,11 @@ export const listenToQuery =
         changes.forEach(({type, doc}) =>
           type === 'removed' ? known.delete(doc.id) : known.set(doc.id, doc.data()),
         );
-        if (answered ? changes.length > 0 : !snapshot.metadata.fromCache) {
-          answered = true;
+        const {fromCache, hasPendingWrites} = snapshot.metadata;
+        answered ||= !fromCache;
+        hasNews ||= changes.length > 0;
+        if (hasNews && (hopeful ? answered : !fromCache && !hasPendingWrites)) {
+          hasNews = false;
           emit(snapshot.docs.map(({id}) => known.get(id)!));
         }
       },
@@ -93,6 +100,9 @@ export const liveMemberRecord = <T>(ref: DocumentReference<T>, place?: MirrorPla
 
 export const liveRecords = <T>(key: string, records: Query<T>, place?: MirrorPlace) =>
   Live.shared(key, withMirror(place, listenToQuery(records)));
+
+export const hopefulRecords = <T>(key: string, records: Query<T>, place?: MirrorPlace) =>
+  Live.shared(key, withMirror(place, listenToQuery(records, {hopeful: true})));
 
 /** The records of a collection that list this person among their members. */
 export const recordsListing = <T>(path: string, userId: string) =>

@@ -3,15 +3,16 @@ import {disableNetwork, enableNetwork} from 'firebase/firestore';
 import {Store, type Stop} from '@rallykin/core';
 import {onResume} from '../../utils/appState';
 import {backend} from './firebase';
-import {PATIENCE_MS, PlainProblem, UNREACHABLE} from './problems';
+import {PATIENCE_MS, PlainProblem, withDeadline} from './problems';
 
 /** `moves` counts arrivals on a new network. */
-export const network = new Store({online: true, moves: 0});
+export const network = new Store({online: true, moves: 0, reconnects: 0});
 
 // Firestore gets no "online" event on a phone, and would otherwise back off for up to a minute.
 export async function reconnectFirestore() {
-  await disableNetwork(backend().db);
-  await enableNetwork(backend().db);
+  // Queued together, so that no read can come between them and fail.
+  await Promise.all([disableNetwork(backend().db), enableNetwork(backend().db)]);
+  network.update({reconnects: network.get().reconnects + 1});
 }
 
 export function watchNetwork(): Stop {
@@ -44,10 +45,5 @@ export function requireNetwork() {
 /** For a write that a person waits on. Firestore itself would wait for ever. */
 export async function confirmed<T>(write: () => Promise<T>) {
   requireNetwork();
-  return new Promise<T>((resolve, reject) => {
-    const timer = setTimeout(() => reject(new PlainProblem(UNREACHABLE)), PATIENCE_MS);
-    write()
-      .then(resolve, reject)
-      .finally(() => clearTimeout(timer));
-  });
+  return withDeadline(write(), PATIENCE_MS);
 }

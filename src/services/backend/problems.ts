@@ -49,3 +49,9 @@ export function sentenceFor(error: unknown): string {
     : sentencesByCode[errorCode(error)];
   return sentence ?? 'Something went wrong. Please try again.';
 }
+
+export const withDeadline = <T>(work: Promise<T>, ms: number) =>
+  new Promise<T>((resolve, reject) => {
+    const timer = setTimeout(() => reject(new PlainProblem(UNREACHABLE)), ms);
+    work.then(resolve, reject).finally(() => clearTimeout(timer));
+  });

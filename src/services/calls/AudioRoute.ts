@@ -1,4 +1,4 @@
-import {NativeEventEmitter, NativeModules, Platform} from 'react-native';
+import {DeviceEventEmitter, NativeEventEmitter, NativeModules, Platform} from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import {cleanUp, Store, type Stop} from '@rallykin/core';
 
@@ -7,13 +7,15 @@ const TEST_TONE_MS = 2000;
 export type SoundOutput = 'speaker' | 'earpiece' | 'headset';
 
 function onHeadsetChange(listener: (connected: boolean) => void): Stop {
-  const events = new NativeEventEmitter(NativeModules.InCallManager);
   const subscription =
     Platform.OS === 'android'
-      ? events.addListener('onAudioDeviceChanged', ({availableAudioDeviceList}) =>
+      ? DeviceEventEmitter.addListener('onAudioDeviceChanged', ({availableAudioDeviceList}) =>
           listener(/BLUETOOTH|WIRED_HEADSET/.test(availableAudioDeviceList)),
         )
-      : events.addListener('WiredHeadset', ({isPlugged}) => listener(isPlugged));
+      : new NativeEventEmitter(NativeModules.InCallManager).addListener(
+          'WiredHeadset',
+          ({isPlugged}) => listener(isPlugged),
+        );
   return () => subscription.remove();
 }
 

@@ -46,10 +46,13 @@ export class CallHardware {
 
   // iOS takes the camera from an app in the background, and the others would see a frozen face.
   private pauseCamera = (inBackground: boolean) => {
-    if (inBackground && Platform.OS === 'ios' && this.transport.media.get().cameraOn) {
+    // On Android it keeps running, unless another app took it, of which we are not told.
+    const stopsNow = inBackground === (Platform.OS === 'ios');
+    if (stopsNow && this.transport.media.get().cameraOn) {
       this.cameraPaused = true;
       this.transport.setCameraOn(false);
-    } else if (!inBackground && this.cameraPaused) {
+    }
+    if (!inBackground && this.cameraPaused) {
       this.cameraPaused = false;
       this.transport.setCameraOn(true);
     }

@@ -15,6 +15,10 @@ export class RelayAccess {
     if (this.settings && this.settings.expiresAt - this.serverNow() > RENEW_BEFORE_MS) {
       return this.settings;
     }
+    return this.renew();
+  };
+
+  renew = () => {
     this.fetching ??= this.fetch().finally(() => (this.fetching = undefined));
     return this.fetching;
   };

@@ -129,8 +129,9 @@ export class Switchboard extends Store<Lines> {
     this.review();
   };
 
+  // For every call, because the phone's clock may have been changed since the last.
   private async setClock() {
-    await this.me.relay.iceSettings().catch(() => {});
+    await this.me.relay.renew().catch(() => {});
     this.clockIsSet = true;
     this.review();
   }

@@ -5,7 +5,7 @@ import {unawaited} from '../../utils/inTurn';
 import {userRecord} from '../account/account';
 import {recordAt, recordsAt} from '../backend/firebase';
 import {Live} from '../backend/Live';
-import {liveMemberRecord, liveRecords, recordsListing} from '../backend/liveRecords';
+import {liveMemberRecord, hopefulRecords, recordsListing} from '../backend/liveRecords';
 import {liveRoster} from '../teams/teams';
 
 /** All that the server knows of a live call. */
@@ -16,13 +16,13 @@ export interface CallScene {
 }
 
 export const liveCallSessions = (userId: string) =>
-  liveRecords(`calls of ${userId}`, recordsListing<CallSession>('callSessions', userId));
+  hopefulRecords(`calls of ${userId}`, recordsListing<CallSession>('callSessions', userId));
 
 /** Fails with a denial once the call ends, or this person is removed. */
 export const liveCallScene = (callId: string, teamId: string) =>
   Live.joined<CallScene>(`callScene/${callId}`, () => ({
     session: liveMemberRecord(recordAt<CallSession>(`callSessions/${callId}`)),
-    participants: liveRecords(
+    participants: hopefulRecords(
       `participants/${callId}`,
       recordsAt<Participant>(`callSessions/${callId}/participants`),
     ),

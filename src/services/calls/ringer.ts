@@ -1,4 +1,4 @@
-import {AppState, Vibration} from 'react-native';
+import {AppState} from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import {cleanUp, RING_MS, type Stop} from '@rallykin/core';
 import {hideRingingNotification, showRingingNotification} from './callNotifications';
@@ -7,15 +7,14 @@ import {hideRingingNotification, showRingingNotification} from './callNotificati
 const BUZZES = [0, ...Array<number>(RING_MS / 1000 - 1).fill(1000)];
 
 export function ring(): Stop {
-  InCallManager.startRingtone('_DEFAULT_', 0, 'default', RING_MS / 1000);
-  Vibration.vibrate(BUZZES);
+  InCallManager.startRingtone('_DEFAULT_', BUZZES, 'default', RING_MS / 1000);
   if (AppState.currentState === 'background') {
     showRingingNotification(RING_MS);
   }
   return () =>
     cleanUp(
       () => InCallManager.stopRingtone(),
-      () => Vibration.cancel(),
+
       hideRingingNotification,
     );
 }

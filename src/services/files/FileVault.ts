@@ -3,7 +3,7 @@ import {CHUNK_BYTES, chunkCount, extensionFor, type FileSecret} from '@rallykin/
 import type {MediaStore} from '../../types/media';
 import {fromJsonBytes, toBase64, toJsonBytes} from '../../utils/bytes';
 import {ownedId} from '../../utils/ids';
-import {PlainProblem} from '../backend/problems';
+import {PlainProblem, Refusal, withDeadline} from '../backend/problems';
 import {chunkCipher} from './chunkCipher';
 import * as disk from './disk';
 import {eraseLocation} from './eraseLocation';
@@ -19,6 +19,8 @@ type StoredFile = Pick<FileSecret, 'storageKey' | 'sizeBytes'>;
 
 // Enough to hide the round trips, and few enough to keep the memory flat.
 const CHUNKS_AT_ONCE = 3;
+// Three chunks at 100 kbit/s. Anything slower is a dead connection.
+const CHUNK_DEADLINE_MS = 180_000;
 const KEEP_COPIES_MS = 30 * 24 * 3_600_000;
 
 async function inSteps(
@@ -155,13 +157,16 @@ export class FileVault {
   private async sendChunk(file: StoredFile, index: number) {
     const sealed = await disk.readBytes(this.pathOf(file, index));
     if (!sealed) {
-      throw new PlainProblem('The file is no longer on this phone. Choose it again.');
+      throw new Refusal('The file is no longer on this phone. Choose it again.');
     }
-    await this.store.put(sealed, `${file.storageKey}/${index}`);
+    await withDeadline(this.store.put(sealed, `${file.storageKey}/${index}`), CHUNK_DEADLINE_MS);
   }
 
   private async fetchChunk(file: StoredFile, index: number) {
-    const sealed = await this.store.get(`${file.storageKey}/${index}`);
+    const sealed = await withDeadline(
+      this.store.get(`${file.storageKey}/${index}`),
+      CHUNK_DEADLINE_MS,
+    );
     if (sealed) {
       await disk.writeBytes(this.pathOf(file, index), sealed);
     }

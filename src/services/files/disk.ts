@@ -39,6 +39,22 @@ export async function newPlainPath(extension: string) {
   return `${PLAIN_FOLDER}/${uuid()}.${extension}`;
 }
 
+export async function moveToPlainFolder(from: string) {
+  const to = await newPlainPath('picked');
+  await fs.moveFile(from, to);
+  return to;
+}
+
+/** On Android, the gallery picker leaves spare copies of each original in the cache. */
+export async function removePickerLeftovers() {
+  const cached = await listFolder(fs.CachesDirectoryPath);
+  await Promise.all(
+    cached
+      .filter(({name}) => name.startsWith('rn_image_picker_lib_temp_'))
+      .map(({path}) => remove(path)),
+  );
+}
+
 /** Part of a picked file. The library's own stream cannot be paused, and would fill the memory. */
 export async function readRange(path: string, start: number, end: number) {
   const part = await newPlainPath('part');

@@ -6,10 +6,12 @@ import {
   setDoc,
   type WriteBatch,
 } from 'firebase/firestore';
+import {v4 as uuid} from 'uuid';
 import type {Attachment} from '@rallykin/core';
 import type {Account} from '../account/account';
 import {askServer} from '../backend/askServer';
 import {backend} from '../backend/firebase';
+import type {Job} from '../offline/Outbox';
 import type {Watcher} from './FileVault';
 
 /** A file's record says who may fetch its chunks. */
@@ -37,15 +39,20 @@ export function shareFile(
   batch.update(recordOf(file), {[audience]: arrayUnion(id), sharedAt: serverTimestamp()});
 }
 
-/** Deletes those of one's own files that nothing uses any more. */
-export async function deleteIfUnused({vault}: Account, files: Attachment[]) {
+/** Queues some of one's own files for deletion, so that it happens even after a restart. */
+export async function tidyLater({outbox}: Account, files: Attachment[]) {
   if (files.length > 0) {
-    const unused = await askServer('findUnusedFiles', {
-      storageKeys: files.map(file => file.storageKey),
-    });
-    for (const file of files.filter(({storageKey}) => unused.includes(storageKey))) {
-      await vault.destroy(file);
-      await deleteDoc(recordOf(file));
-    }
+    await outbox.put({id: uuid(), kind: 'tidying', content: files});
+  }
+}
+
+/** Any that something still uses are kept. */
+export async function deleteUnusedFiles({vault}: Account, {content: files}: Job<Attachment[]>) {
+  const unused = await askServer('findUnusedFiles', {
+    storageKeys: files.map(file => file.storageKey),
+  });
+  for (const file of files.filter(({storageKey}) => unused.includes(storageKey))) {
+    await vault.destroy(file);
+    await deleteDoc(recordOf(file));
   }
 }

@@ -3,7 +3,7 @@ import {launchImageLibrary} from 'react-native-image-picker';
 import {v4 as uuid} from 'uuid';
 import {extensionFor, judgeFile, kindOf, type Mime, type OfferedFile} from '@rallykin/core';
 import {errorCode, PlainProblem} from '../backend/problems';
-import {remove, sizeOf} from './disk';
+import {moveToPlainFolder, remove, removePickerLeftovers, sizeOf} from './disk';
 
 export type FileSource = 'photo' | 'video' | 'document';
 
@@ -26,7 +26,8 @@ function acceptOrRefuse(file: OfferedFile) {
 }
 
 async function judgeCopy(uri: string, file: Omit<OfferedFile, 'sizeBytes'>): Promise<PickedFile> {
-  const path = decodeURIComponent(uri.replace('file://', ''));
+  const path = await moveToPlainFolder(decodeURIComponent(uri.replace('file://', '')));
+  await removePickerLeftovers();
   try {
     return {path, ...acceptOrRefuse({...file, sizeBytes: await sizeOf(path)})};
   } catch (refusal) {

@@ -6,7 +6,7 @@ import {backend, recordsAt} from '../backend/firebase';
 import {Live} from '../backend/Live';
 import {liveRecords, readFresh} from '../backend/liveRecords';
 import {confirmed} from '../backend/network';
-import {PlainProblem} from '../backend/problems';
+import {Refusal} from '../backend/problems';
 import {isOwnCurrentKey, reaches, sealEnvelope, type Recipient} from '../keys/envelopes';
 import {idOfKey, newSecretKey} from '../keys/secretBox';
 import {liveRoster, readRoster} from '../teams/teams';
@@ -56,8 +56,11 @@ export async function shareWithTeam(
   if (own.length === 0) {
     return {attachments: [], keyEpoch: 0};
   }
-  const {roster, grants} = await readTeamKeys(teamId);
+  const roster = await readRoster(teamId);
   const {epoch} = roster.team;
+  const grants = await readFresh(
+    query(grantsOf(teamId), where('senderId', '==', account.user.id), where('epoch', '==', epoch)),
+  );
   const recipients = account.pins.unblocked(roster.members);
   const current = grants.find(one => isOwnCurrentKey(account, one, epoch, recipients));
   const known = current && sharingKeyIn(account, [current], current.keyId);
@@ -66,11 +69,9 @@ export async function shareWithTeam(
     grant(batch, account, roster, key, recipients);
   }
   const attachments = own.map(attachment => {
-    const file = unwrapFile(account, attachment, grants);
+    const file = unwrapFile(account, attachment);
     if (!file) {
-      throw new PlainProblem(
-        'A file is locked on this phone. Remove it, or enter your recovery code.',
-      );
+      throw new Refusal('A file is locked on this phone. Remove it, or enter your recovery code.');
     }
     shareFile(batch, attachment, 'teamIds', teamId);
     return wrapFile(file, idOfKey(key), key);
@@ -83,10 +84,11 @@ export async function shareWithTeam(
  * Someone whose key has changed needs a teammate's tap, since the server could have changed it.
  */
 export function keysOwed(account: Account, {roster, grants}: TeamKeys) {
-  const keyIds = [...new Set(grants.map(({keyId}) => keyId))];
+  const keyIdsIn = (some: KeyGrant[]) => new Set(some.map(({keyId}) => keyId));
   return account.pins.unblocked(roster.members).flatMap(member => {
-    const keys = keyIds
-      .filter(keyId => !grants.some(one => one.keyId === keyId && reaches(one, member)))
+    const held = keyIdsIn(grants.filter(one => reaches(one, member)));
+    const keys = [...keyIdsIn(grants)]
+      .filter(keyId => !held.has(keyId))
       .flatMap(keyId => [sharingKeyIn(account, grants, keyId)].filter(key => key !== null));
     const hadAnotherKey = grants.some(one => member.userId in one.wraps && !reaches(one, member));
     const needsTap = hadAnotherKey || account.pins.trustIn(member) === 'changed';

@@ -29,8 +29,7 @@ interface Kept<T> {
 const liveWindow = <T extends JournalRecord>(path: string, teamId: string, firstDay: string) =>
   Live.shared<T[]>(`${path}/${teamId}/${firstDay}`, (emit, fail) => {
     const place: MirrorPlace = [teamId, path];
-    const inWindow = (records: T[]) =>
-      records.filter(({date, savedAt}) => date >= firstDay && savedAt !== null);
+    const inWindow = (records: T[]) => records.filter(({date}) => date >= firstDay);
     let isStopped = false;
     let stopListening = () => {};
 

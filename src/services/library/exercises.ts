@@ -1,11 +1,10 @@
 import {deleteDoc, query, setDoc, where} from 'firebase/firestore';
 import {nextEditTime, type Attachment, type Exercise} from '@rallykin/core';
-import {unawaited} from '../../utils/inTurn';
 import type {Account} from '../account/account';
 import {recordAt, recordsAt} from '../backend/firebase';
 import {liveRecords} from '../backend/liveRecords';
 import {confirmed} from '../backend/network';
-import {deleteIfUnused} from '../files/fileRecords';
+import {tidyLater} from '../files/fileRecords';
 import type {Job} from '../offline/Outbox';
 import {writeOnce} from '../offline/writeOnce';
 import {copyIntoOwnItems} from '../program/program';
@@ -65,5 +64,5 @@ export async function deleteExercise(account: Account, {id, attachments}: Exerci
     );
     await deleteDoc(exerciseRecord(id));
   });
-  unawaited(deleteIfUnused(account, attachments));
+  await tidyLater(account, attachments);
 }

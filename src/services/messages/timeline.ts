@@ -60,9 +60,7 @@ export function liveTimeline(owner: KeyOwner, {id, joinedAt}: Conversation, coun
       }));
       return stored.follow(page => {
         latest = page;
-        // One that the server has not stamped yet is still the outbox's to show.
-        const stamped = page.messages.filter(({createdAt}) => createdAt !== null);
-        Promise.all(stamped.map(message => open(owner, id, message))).then(messages => {
+        Promise.all(page.messages.map(message => open(owner, id, message))).then(messages => {
           if (latest === page) {
             const items = [...messages, ...page.events].sort((a, b) => b.createdAt - a.createdAt);
             emit({

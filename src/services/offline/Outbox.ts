@@ -8,7 +8,7 @@ export interface Job<Content = unknown> {
   v: 1;
   /** The record's final id. A second job with it is an edit, and takes the first one's place. */
   id: string;
-  kind: 'log' | 'entry' | 'exercise' | 'message';
+  kind: 'log' | 'entry' | 'exercise' | 'message' | 'tidying';
   /** Jobs in one lane are sent one at a time, oldest first. */
   lane: string;
   position: number;
@@ -78,7 +78,8 @@ export class Outbox extends Store<{jobs: Unsent[]}> {
     dropped = [],
   }: Pick<Job, 'id' | 'kind' | 'content'> & Partial<Job>) {
     return this.inTurn(async () => {
-      const droppedBefore = this.get().jobs.find(other => other.id === id)?.dropped ?? [];
+      const replaced = this.get().jobs.find(other => other.id === id);
+      const abandoned = replaced?.files.filter(old => !files.some(file => file.id === old.id));
       const job: Job = {
         v: 1,
         id,
@@ -87,7 +88,7 @@ export class Outbox extends Store<{jobs: Unsent[]}> {
         position: ++this.lastPosition,
         content,
         files,
-        dropped: [...droppedBefore, ...dropped],
+        dropped: [...(replaced?.dropped ?? []), ...(abandoned ?? []), ...dropped],
         refusal: null,
       };
       await this.save(job);

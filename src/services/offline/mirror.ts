@@ -50,6 +50,8 @@ class Mirror {
     return this.inTurn(() => this.sweep());
   }
 
+  clear = () => this.inTurn(() => this.sweep(() => false));
+
   /** Undefined if there is none. A damaged one is as good as none: the server has the truth. */
   read<T>(place: MirrorPlace): Promise<T | undefined> {
     const key = this.keyOf(place);
@@ -87,9 +89,9 @@ class Mirror {
     return ownerId === this.ownerId && (scope === 'own' || (this.teamIds?.includes(scope) ?? true));
   }
 
-  private async sweep() {
+  private async sweep(keeps = (key: string) => this.keeps(key)) {
     const keys = await AsyncStorage.getAllKeys();
-    await AsyncStorage.removeMany(keys.filter(key => key.startsWith(ROOT) && !this.keeps(key)));
+    await AsyncStorage.removeMany(keys.filter(key => key.startsWith(ROOT) && !keeps(key)));
   }
 }
 

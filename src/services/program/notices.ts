@@ -2,12 +2,12 @@ import {limit, orderBy, query, updateDoc, where} from 'firebase/firestore';
 import type {Notice} from '@rallykin/core';
 import {unawaited} from '../../utils/inTurn';
 import {recordAt, recordsAt} from '../backend/firebase';
-import {liveRecords} from '../backend/liveRecords';
+import {hopefulRecords} from '../backend/liveRecords';
 
 const NEWEST_NOTICES = 30;
 
 export const liveNotices = (teamId: string, userId: string) =>
-  liveRecords(
+  hopefulRecords(
     `notices/${teamId}/${userId}`,
     query(
       recordsAt<Notice>('notices'),

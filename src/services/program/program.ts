@@ -1,11 +1,4 @@
-import {
-  query,
-  serverTimestamp,
-  setDoc,
-  where,
-  writeBatch,
-  type WriteBatch,
-} from 'firebase/firestore';
+import {query, serverTimestamp, setDoc, where, writeBatch} from 'firebase/firestore';
 import {
   addDays,
   JOURNAL_DAYS,
@@ -59,11 +52,11 @@ const changeProgram = (write: () => Promise<unknown>) =>
       : error;
   });
 
-async function copyOf(batch: WriteBatch, account: Account, teamId: string, exercise: Exercise) {
-  const {title, instructions, fileKeys} = exercise;
-  const files = await shareWithTeam(batch, account, teamId, exercise.attachments);
-  return {title, instructions, fileKeys, ...files, updatedAt: serverTimestamp()};
-}
+const copyOf = ({title, instructions, fileKeys}: Exercise | ProgramItem) => ({
+  title,
+  instructions,
+  fileKeys,
+});
 
 interface NewItem extends Prescription {
   id: string;
@@ -77,7 +70,9 @@ export function prescribe(account: Account, exercise: Exercise, item: NewItem, t
     batch.set(itemRecord(item.id), {
       v: 1,
       ...item,
-      ...(await copyOf(batch, account, item.teamId, exercise)),
+      ...copyOf(exercise),
+      ...(await shareWithTeam(batch, account, item.teamId, exercise.attachments)),
+      updatedAt: serverTimestamp(),
       exerciseId: exercise.id,
       therapistId,
       discipline: seats[item.teamId]!.discipline!,
@@ -97,15 +92,18 @@ export const reviseItem = (item: ProgramItem, changes: Partial<Revision>, today:
   );
 
 export async function copyIntoOwnItems(account: Account, exercise: Exercise) {
-  const contentOf = ({title, instructions, fileKeys}: Exercise | ProgramItem) =>
-    JSON.stringify([title, instructions, fileKeys]);
   const items = await readFresh(ownItemsOf(exercise));
   await Promise.all(
     items
-      .filter(item => contentOf(item) !== contentOf(exercise))
-      .map(async ({id, teamId}) => {
+      .filter(item => JSON.stringify(copyOf(item)) !== JSON.stringify(copyOf(exercise)))
+      .map(async ({id, teamId, fileKeys}) => {
         const batch = writeBatch(backend().db);
-        await batch.update(itemRecord(id), await copyOf(batch, account, teamId, exercise)).commit();
+        const filesChanged = `${fileKeys}` !== `${exercise.fileKeys}`;
+        const files =
+          filesChanged && (await shareWithTeam(batch, account, teamId, exercise.attachments));
+        await batch
+          .update(itemRecord(id), {...copyOf(exercise), ...files, updatedAt: serverTimestamp()})
+          .commit();
       }),
   );
 }

@@ -48,6 +48,11 @@ export async function unlink(path: string) {
   }
 }
 
+export async function moveFile(from: string, to: string) {
+  await putBlob(to, await blobAt(from));
+  await unlink(from);
+}
+
 export async function readDir(path: string) {
   const names = new Set((await pathsAt(path)).map(one => one.slice(path.length + 1).split('/')[0]));
   return [...names].map(name => ({name, path: `${path}/${name}`, mtime: new Date()}));

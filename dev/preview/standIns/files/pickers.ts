@@ -11,8 +11,8 @@ const chooseFile = (accept: string) =>
     input.click();
   });
 
-async function copyToCache(file: File) {
-  const path = `${CachesDirectoryPath}/picked ${crypto.randomUUID()}`;
+async function copyToCache(file: File, prefix = 'picked ') {
+  const path = `${CachesDirectoryPath}/${prefix}${crypto.randomUUID()}`;
   await putBlob(path, file);
   return `file://${encodeURI(path)}`;
 }
@@ -20,6 +20,8 @@ async function copyToCache(file: File) {
 /** It hands back the original, as a phone's does when it cannot re-encode a photo. */
 export async function launchImageLibrary({mediaType}: {mediaType: string}) {
   const file = await chooseFile(mediaType === 'photo' ? 'image/*' : 'video/*');
+  // Android's leaves a spare copy behind.
+  await (file && copyToCache(file, 'rn_image_picker_lib_temp_'));
   return file
     ? {assets: [{uri: await copyToCache(file), fileName: file.name, type: file.type}]}
     : {didCancel: true};
