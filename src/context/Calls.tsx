@@ -3,7 +3,7 @@ import {RelayAccess} from '../services/calls/RelayAccess';
 import {Switchboard} from '../services/calls/Switchboard';
 import {useAccount} from './Account';
 import {useAdapters} from './Adapters';
-import {useStoreField} from './hooks';
+import {useUnhurried} from './hooks';
 
 const SwitchboardContext = createContext<Switchboard | null>(null);
 
@@ -21,4 +21,4 @@ export function CallsProvider({children}: {children: ReactNode}) {
 
 export const useSwitchboard = () => useContext(SwitchboardContext)!;
 
-export const useOpenCalls = () => useStoreField(useSwitchboard(), 'openCalls');
+export const useOpenCalls = () => useUnhurried(useSwitchboard()).openCalls;

@@ -1,10 +1,21 @@
-import {useCallback, useRef, useState, useSyncExternalStore} from 'react';
+import {startTransition, useCallback, useEffect, useRef, useState, useSyncExternalStore} from 'react';
 import {Store, type Readable} from '@rallykin/core';
 import type {Live, LiveState} from '../services/backend/Live';
 import {network} from '../services/backend/network';
 import {sentenceFor} from '../services/backend/problems';
 
 export const useStore = <T>(store: Readable<T>) => useSyncExternalStore(store.subscribe, store.get);
+
+/** Draws its changes in the background, so that they never hold up a call's negotiation. */
+export function useUnhurried<T>(store: Readable<T>) {
+  const [value, setValue] = useState(store.get);
+  useEffect(() => {
+    const catchUp = () => startTransition(() => setValue(store.get()));
+    catchUp();
+    return store.subscribe(catchUp);
+  }, [store]);
+  return value;
+}
 
 /** Draws again only when this one field changes. */
 export const useStoreField = <T, Field extends keyof T>(store: Readable<T>, field: Field) =>

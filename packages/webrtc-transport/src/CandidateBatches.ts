@@ -1,7 +1,7 @@
 import type {RTCPeerConnection} from 'react-native-webrtc';
 
 // A phone's interfaces report their candidates within moments of each other.
-const FIRST_BURST_MS = 5;
+const FIRST_BURST_MS = 2;
 const PATIENT_WAIT_MS = 300;
 const LATE_BATCH_MS = 150;
 

@@ -56,7 +56,7 @@ export class Negotiation {
     this.connection.addTransceiver('audio', {direction: 'sendrecv'});
     this.connection.addTransceiver('video', {direction: 'sendrecv'});
     this.round = 0;
-    return this.inTurn(async () => this.describe(await this.connection.createOffer()));
+    return this.inTurn(() => this.describe('offer'));
   }
 
   offerHasGone = () => this.candidates.allowLate();
@@ -76,7 +76,8 @@ export class Negotiation {
         if (ice) {
           this.adoptIce(ice);
         }
-        return this.describe(await this.connection.createOffer({iceRestart: true}));
+        this.connection.restartIce();
+return this.describe('offer');
       });
       await this.sendDescription(offer);
     } catch {
@@ -108,7 +109,7 @@ export class Negotiation {
     await this.accept(offer);
     // Without this, an answerer who has no track yet could never send.
     this.connection.getTransceivers().forEach(line => (line.direction = 'sendrecv'));
-    const answer = await this.describe(await this.connection.createAnswer());
+    const answer = await this.describe('answer');
     this.sendDescription(answer).catch(() => {});
     this.agree();
   }
@@ -131,10 +132,12 @@ export class Negotiation {
     }
   }
 
-  private async describe({type, sdp}: Pick<Description, 'type' | 'sdp'>): Promise<Description> {
+  private async describe(type: Description['type']): Promise<Description> {
     this.stopIfClosed();
+    let sdp = '';
     const candidates = await this.candidates.first(async () => {
-      await this.connection.setLocalDescription({type, sdp});
+      await this.connection.setLocalDescription();
+      sdp = this.connection.localDescription!.sdp;
       this.stopIfClosed();
     });
     this.stopIfClosed();

@@ -12,6 +12,7 @@ import {AUDIO_BPS, type Encoding} from './uploadBudget';
 
 const LOOK_FOR_PACKETS_AFTER_MS = 750;
 const CONFIRM_EVERY_MS = 1000;
+const OPENING_MS = 1000;
 
 export interface LinkOwner {
   channel: SignalChannel;
@@ -37,6 +38,7 @@ export class PeerLink {
   private sequence = 0;
   private bytesReceived?: number;
   private sinceConfirmMs = 0;
+  private videoFlowedMs?: number;
   private reported = '';
   private closed = false;
 
@@ -100,7 +102,10 @@ export class PeerLink {
   send({microphone, camera, video}: Outgoing) {
     const flows =
       this.owner.stateFor(this.peer.userId).joined && this.theirs?.joined && !this.isGivenUp;
-    this.video?.want(flows ? camera : null, video);
+    this.videoFlowedMs = flows && camera && video.active ? (this.videoFlowedMs ?? 0) : undefined;
+    // A small first picture is encoded, and gets through an unmeasured network, sooner.
+    const opening = video.scaleResolutionDownBy === 1 && this.isOpening && {scaleResolutionDownBy: 2};
+    this.video?.want(flows ? camera : null, {...video, ...opening});
     this.audio?.want(flows ? microphone : null, {active: true, maxBitrate: AUDIO_BPS});
   }
 
@@ -137,6 +142,9 @@ export class PeerLink {
     if (this.leads && peerIsFresh && this.health.restartIsDue) {
       this.restart();
     }
+    if (this.videoFlowedMs !== undefined) {
+      this.videoFlowedMs += ms;
+    }
     this.sinceConfirmMs += ms;
     if (this.sinceConfirmMs >= CONFIRM_EVERY_MS && this.health.status === 'connected') {
       this.sinceConfirmMs = 0;
@@ -154,6 +162,10 @@ export class PeerLink {
       () => this.picture && free(this.picture),
       () => this.negotiation.close(),
     );
+  }
+
+  private get isOpening() {
+    return (this.videoFlowedMs ?? 0) < OPENING_MS;
   }
 
   private get isGivenUp() {
@@ -199,7 +211,7 @@ export class PeerLink {
   }
 
   private reportChange() {
-    const now = JSON.stringify([this.describe(), this.videoWanted]);
+    const now = JSON.stringify([this.describe(), this.videoWanted, this.isOpening]);
     if (!this.closed && now !== this.reported) {
       this.reported = now;
       this.owner.onChange();

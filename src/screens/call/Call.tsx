@@ -1,7 +1,7 @@
 import {useEffect} from 'react';
 import {toast} from '../../components';
 import {useSwitchboard} from '../../context/Calls';
-import {useStore, useStoreField} from '../../context/hooks';
+import {useUnhurried} from '../../context/hooks';
 import {isHere} from '../../services/calls/callPeople';
 import type {CallVisit} from '../../services/calls/CallVisit';
 import {LookScope} from '../../theme';
@@ -18,8 +18,8 @@ const farewells = {
 };
 
 function Visit({visit}: {visit: CallVisit}) {
-  const {joined, problem} = useStore(visit);
-  const {people} = useStore(visit.room);
+  const {joined, problem} = useUnhurried(visit);
+  const {people} = useUnhurried(visit.room);
   useEffect(
     () => () => {
       const {outcome} = visit.get();
@@ -52,9 +52,7 @@ function Visit({visit}: {visit: CallVisit}) {
 }
 
 export function Call() {
-  const switchboard = useSwitchboard();
-  const visit = useStoreField(switchboard, 'visit');
-  const incoming = useStoreField(switchboard, 'incoming');
+  const {visit, incoming} = useUnhurried(useSwitchboard());
   return (
     <LookScope density="roomy">
       {visit ? <Visit visit={visit} /> : incoming && <IncomingCall call={incoming} />}

@@ -1,6 +1,6 @@
 import {firstName, listInWords} from '@rallykin/core';
 import {Button, Callout, useAnnouncement} from '../../components';
-import {useStore} from '../../context/hooks';
+import {useUnhurried} from '../../context/hooks';
 import {isCutOff, type CallPerson} from '../../services/calls/callPeople';
 import type {CallVisit} from '../../services/calls/CallVisit';
 import {LookScope} from '../../theme';
@@ -26,7 +26,7 @@ function CardNote({person, hasTile}: {person: CallPerson; hasTile: boolean}) {
 
 /** All that the tiles cannot show: who is off screen, who is cut off, and whose key changed. */
 export function CallNotes({visit}: {visit: CallVisit}) {
-  const {people, seating} = useStore(visit.room);
+  const {people, seating} = useUnhurried(visit.room);
   const cutOff = people.filter(isCutOff).map(nameOf);
   const offScreen = seating.offScreen.map(
     person => nameOf(person) + (person.media?.speaking ? ' (speaking)' : ''),

@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 import {AppText, Icon, Row, Tappable, toast, useLargeText, type IconName} from '../../components';
-import {useStore, useStoreField} from '../../context/hooks';
+import {useUnhurried, useStoreField} from '../../context/hooks';
 import type {CallHardware} from '../../services/calls/CallHardware';
 import {radius, space, themedStyles} from '../../theme';
 
@@ -35,8 +35,8 @@ const outputs = {
 
 export function DeviceControls({hardware}: {hardware: CallHardware}) {
   const {transport, audio, access} = hardware;
-  const media = useStore(transport.media);
-  const {output} = useStore(audio);
+  const media = useUnhurried(transport.media);
+  const {output} = useUnhurried(audio);
   // Until the devices have opened, show them as they are about to be.
   const isStarting = useStoreField(access, 'step') === 'checking';
   const muted = media.muted && !isStarting;

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {ConfirmDialog} from '../../components';
-import {useStore} from '../../context/hooks';
+import {useUnhurried} from '../../context/hooks';
 import {isHere} from '../../services/calls/callPeople';
 import type {CallVisit} from '../../services/calls/CallVisit';
 import {CallHeader} from './CallHeader';
@@ -13,7 +13,7 @@ import {Stage} from './Stage';
 import {useHardwareBack} from './useHardwareBack';
 
 export function InCall({visit}: {visit: CallVisit}) {
-  const {people} = useStore(visit.room);
+  const {people} = useUnhurried(visit.room);
   const [dialog, setDialog] = useState<'privacy' | 'end' | null>(null);
   const askToEnd = () => setDialog('end');
   const closeDialog = () => setDialog(null);

@@ -1,5 +1,5 @@
 import {useAccount} from '../../context/Account';
-import {useStore, useStoreField} from '../../context/hooks';
+import {useUnhurried, useStoreField} from '../../context/hooks';
 import type {CallHardware} from '../../services/calls/CallHardware';
 import {Tile, type TileProps} from './Tile';
 
@@ -7,7 +7,7 @@ export function OwnTile({
   hardware,
   ...tile
 }: {hardware: CallHardware} & Pick<TileProps, 'large' | 'uncropped'>) {
-  const media = useStore(hardware.transport.media);
+  const media = useUnhurried(hardware.transport.media);
   const isStarting = useStoreField(hardware.access, 'step') === 'checking';
   return (
     <Tile

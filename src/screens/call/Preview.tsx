@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {AppText, BackBar, Button, Column, Heading} from '../../components';
-import {useStore} from '../../context/hooks';
+import {useUnhurried} from '../../context/hooks';
 import type {CallHardware} from '../../services/calls/CallHardware';
 import {isHere, type CallPerson} from '../../services/calls/callPeople';
 import type {CallVisit} from '../../services/calls/CallVisit';
@@ -65,7 +65,7 @@ function headlineFor(people: CallPerson[]) {
 }
 
 export function Preview({visit}: {visit: CallVisit}) {
-  const {people} = useStore(visit.room);
+  const {people} = useUnhurried(visit.room);
   return (
     <Mirror
       hardware={visit.hardware}

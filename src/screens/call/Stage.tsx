@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {firstName, seatLabel, seatOf} from '@rallykin/core';
 import {Tappable} from '../../components';
-import {useStore} from '../../context/hooks';
+import {useUnhurried} from '../../context/hooks';
 import type {CallPerson} from '../../services/calls/callPeople';
 import type {CallVisit} from '../../services/calls/CallVisit';
 import {space} from '../../theme';
@@ -31,7 +31,7 @@ function PersonTile({
 
 /** The pictures. None overlaps another, because Android draws overlapping video wrongly. */
 export function Stage({visit}: {visit: CallVisit}) {
-  const {people, seating} = useStore(visit.room);
+  const {people, seating} = useUnhurried(visit.room);
   const {large, small} = seating;
   const isLandscape = useIsLandscape();
   const smallTile = isLandscape ? styles.besideTile : styles.belowTile;

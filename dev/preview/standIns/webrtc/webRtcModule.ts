@@ -31,15 +31,16 @@ export const webRtcModule = {
     return native(id).newLines()[0];
   },
 
-  peerConnectionCreateOffer: async (id: number, {IceRestart}: {IceRestart?: string}) =>
-    native(id).reply(await native(id).browser.createOffer({iceRestart: IceRestart === 'true'})),
+  peerConnectionRestartIce: (id: number) => native(id).browser.restartIce(),
+
+  peerConnectionCreateOffer: async (id: number) => native(id).reply(await native(id).browser.createOffer()),
 
   peerConnectionCreateAnswer: async (id: number) =>
     native(id).reply(await native(id).browser.createAnswer()),
 
   async peerConnectionSetLocalDescription(id: number, description: RTCSessionDescriptionInit) {
-    await native(id).browser.setLocalDescription(description);
-    return native(id).reply(description);
+    await native(id).browser.setLocalDescription(description ?? undefined);
+    return native(id).reply(native(id).browser.localDescription);
   },
 
   async peerConnectionSetRemoteDescription(id: number, description: RTCSessionDescriptionInit) {
@@ -55,6 +56,8 @@ export const webRtcModule = {
   async transceiverSetDirection(id: number, line: string, direction: RTCRtpTransceiverDirection) {
     native(id).line(line).direction = direction;
   },
+
+  
 
   senderGetStats: async (id: number, line: string) =>
     asJson(native(id).line(line).sender.getStats()),
