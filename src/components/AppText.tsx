@@ -1,3 +1,4 @@
+import {createContext, useContext} from 'react';
 import {Text, type TextProps, type TextStyle} from 'react-native';
 import {useLook, type ColorName, type TextVariant, type TintName} from '../theme';
 
@@ -9,6 +10,11 @@ const weights = {
   body: '400',
   small: '400',
 } as const;
+
+const LARGEST_TYPE = 40;
+
+/** For bars and call controls, which cannot scroll and must leave room for the rest. */
+export const TextGrowthLimit = createContext(2);
 
 export interface Ink {
   color?: ColorName;
@@ -49,7 +55,12 @@ export function AppText({
     textAlign: centred ? 'center' : undefined,
   };
   // Large type grows less, as the systems' own does, so that long words still fit a line.
-  return <Text maxFontSizeMultiplier={fontSize > 22 ? 1.5 : 2} style={[face, style]} {...text} />;
+  const growth = Math.min(
+    useContext(TextGrowthLimit),
+    text.maxFontSizeMultiplier ?? 2,
+    LARGEST_TYPE / fontSize,
+  );
+  return <Text style={[face, style]} {...text} maxFontSizeMultiplier={growth} />;
 }
 
 export const Heading = (props: Props) => <AppText variant="heading" role="heading" {...props} />;

@@ -5,6 +5,7 @@ import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
 import {Column, Row} from './Stack';
 import {useAnnouncement} from './useAnnouncement';
+import {useLargeText} from './useLargeText';
 
 const icons = {
   info: 'information-circle',
@@ -25,7 +26,7 @@ export function Callout({text, tone = 'info', icon, children}: Props) {
   return (
     <Column gap="s" style={[styles.box, {backgroundColor}]}>
       <Row gap="s" role={tone === 'danger' ? 'alert' : undefined}>
-        <Icon name={icon ?? icons[tone]} tint={tone} />
+        {!useLargeText() && <Icon name={icon ?? icons[tone]} tint={tone} />}
         <AppText>{text}</AppText>
       </Row>
       {children}

@@ -17,7 +17,7 @@ interface Props {
 export const Explanation = ({icon, title, text, tint}: Props) => (
   <Column style={useStyles().explanation}>
     <Column centred>
-      <IconDisc icon={icon} tint={tint} size={104} />
+      <IconDisc icon={icon} tint={tint} size={useLargeText() ? 56 : 104} />
     </Column>
     <Heading variant="title" centred>
       {title}

@@ -2,12 +2,11 @@ import type {ReactNode} from 'react';
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet} from 'react-native';
 import {space} from '../theme';
-import {AppText, Heading} from './AppText';
+import {AppText, Heading, TextGrowthLimit} from './AppText';
 import {BrandMark} from './BrandMark';
 import {Icon} from './Icon';
 import {Column, Row} from './Stack';
 import {Tappable} from './Tappable';
-import {useLargeText} from './useLargeText';
 
 interface Props {
   title: string;
@@ -17,24 +16,25 @@ interface Props {
 }
 
 function Bar({leading, title, subtitle, children}: Props & {leading: ReactNode}) {
-  const least = {flexBasis: useLargeText() ? 220 : 150};
   return (
-    <Row gap="s" style={styles.bar}>
-      <Row gap="none" style={[styles.titles, least]}>
-        {leading}
-        <Column grow gap="none">
-          <Heading color="onBrand" numberOfLines={2} maxFontSizeMultiplier={1.5}>
-            {title}
-          </Heading>
-          {subtitle && (
-            <AppText variant="small" color="onBrand" maxFontSizeMultiplier={1.5}>
-              {subtitle}
-            </AppText>
-          )}
-        </Column>
+    <TextGrowthLimit value={children ? 1.15 : 1.5}>
+      <Row gap="xs" style={styles.bar}>
+        <Row gap="none" grow>
+          {leading}
+          <Column grow gap="none">
+            <Heading color="onBrand" numberOfLines={2}>
+              {title}
+            </Heading>
+            {subtitle && (
+              <AppText variant="small" color="onBrand">
+                {subtitle}
+              </AppText>
+            )}
+          </Column>
+        </Row>
+        {children}
       </Row>
-      {children}
-    </Row>
+    </TextGrowthLimit>
   );
 }
 
@@ -63,13 +63,11 @@ export function BackBar({onBack, ...bar}: Props & {onBack?(): void}) {
 const styles = StyleSheet.create({
   bar: {
     minHeight: 72,
-    flexWrap: 'wrap',
-    alignContent: 'center',
-    justifyContent: 'flex-end',
+
     paddingHorizontal: space.l,
     paddingVertical: space.s,
   },
-  titles: {flexGrow: 1, flexShrink: 1},
+
   mark: {marginRight: space.m},
   back: {alignItems: 'center', marginLeft: -space.m},
 });

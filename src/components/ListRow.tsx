@@ -20,9 +20,10 @@ interface Props {
 }
 
 export function ListRow({title, detail, detailTint, leading, trailing, state, onPress}: Props) {
+  const isCramped = useLargeText();
   const content = (
-    <Row style={styles.row}>
-      {!useLargeText() && leading}
+    <Row gap={isCramped ? 'xs' : 'm'} style={styles.row}>
+      {!isCramped && leading}
       <Column grow gap="none">
         <AppText variant="label">{title}</AppText>
         {Boolean(detail) && (

@@ -37,6 +37,7 @@ const useStyles = themedStyles(({colors}) => ({
     paddingVertical: space.m,
     borderRadius: radius.huge,
     backgroundColor: colors.text,
+    pointerEvents: 'none',
     ...softShadow,
   },
 }));

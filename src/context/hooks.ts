@@ -1,4 +1,11 @@
-import {startTransition, useCallback, useEffect, useRef, useState, useSyncExternalStore} from 'react';
+import {
+  startTransition,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  useSyncExternalStore,
+} from 'react';
 import {Store, type Readable} from '@rallykin/core';
 import type {Live, LiveState} from '../services/backend/Live';
 import {network} from '../services/backend/network';

@@ -312,6 +312,7 @@ setsOnlyFlawless('pause one of programItems', ['physio'], () => ['programItems/i
   {teamId: 'second'},
   {earlier: []},
   {effectiveFrom: addDays(TODAY, -3)},
+  {effectiveFrom: addDays(TODAY, 3)},
   {effectiveFrom: LAST_WEEK, earlier: []},
   {...withFile, keyEpoch: EPOCH - 1},
 ]);

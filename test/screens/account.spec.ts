@@ -1,5 +1,6 @@
 import {randomLogin} from '../../dev/seed/Person';
 import {addPatient, invite} from '../../dev/seed/teams';
+import {admin} from '../support/admin';
 import {enterCode, signIn} from '../support/journeys';
 import {newPerson, newTeam, withoutKey} from '../support/people';
 import {AT_WORK, picture, test} from './camera';
@@ -68,6 +69,12 @@ test('profile', async ({phoneOf}) => {
   await picture(martin, 'profile-recovery-code', 'It opens your messages');
   await martin.tap('Back', 'Delete my account');
   await picture(martin, 'profile-delete', 'What goes');
+});
+
+test('a crash', async ({phoneOf}) => {
+  const {martin} = await newTeam();
+  await admin.doc(`users/${martin.id}`).update({displayName: 7});
+  await picture(await phoneOf(martin), 'account-crash', 'Something went wrong');
 });
 
 test('a new phone', async ({phoneOf}) => {

@@ -70,11 +70,16 @@ async function pose(phone, {colorScheme, fontScale, size}, landscape) {
   await phone.page.evaluate(async () => {
     await document.fonts.ready;
     document.querySelectorAll('div').forEach(one => one.scrollTop && (one.scrollTop = 0));
+  });
+  await drawn(phone);
+}
+
+const drawn = ({page}) =>
+  page.evaluate(async () => {
     for (let frame = 0; frame < 3; frame++) {
       await new Promise(requestAnimationFrame);
     }
   });
-}
 
 /**
  * Waits for these words, then pictures the screen in every variant and checks it against the access
@@ -85,6 +90,7 @@ export async function picture(phone, name, words, {compact, landscape} = {}) {
   for (const [variant, look] of Object.entries(VARIANTS).reverse()) {
     await pose(phone, look, landscape);
     await phone.text(words).scrollIntoViewIfNeeded();
+    await drawn(phone);
     await phone.page.screenshot({path: `${OUT}/${variant}/${name}.png`});
     const {faults, routes} = await phone.page.evaluate(inspect, compact ? 48 : 56);
     if (look.size === PHONE) {

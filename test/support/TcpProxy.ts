@@ -13,6 +13,7 @@ export class TcpProxy {
       const far = connect({port, host: '127.0.0.1', noDelay: true});
       proxy.pipe(near, far);
       proxy.pipe(far, near);
+      far.on('data', bytes => proxy.onReply?.(bytes));
     });
     await once(proxy.server.listen(0, '127.0.0.1').unref(), 'listening');
     proxy.port = proxy.server.address().port;

@@ -8,6 +8,7 @@ export const CachesDirectoryPath = `${root}/caches`;
 
 export const exists = async path => fs.existsSync(path);
 export const mkdir = async path => fs.mkdirSync(path, {recursive: true});
+export const {stat, rename: moveFile} = fs.promises;
 export const unlink = async path => fs.rmSync(path, {recursive: true});
 export const readFile = async (path, encoding) => fs.readFileSync(path, encoding);
 export const writeFile = async (path, text, encoding) => fs.writeFileSync(path, text, encoding);

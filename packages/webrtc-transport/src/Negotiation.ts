@@ -77,7 +77,7 @@ export class Negotiation {
           this.adoptIce(ice);
         }
         this.connection.restartIce();
-return this.describe('offer');
+        return this.describe('offer');
       });
       await this.sendDescription(offer);
     } catch {

@@ -104,7 +104,8 @@ export class PeerLink {
       this.owner.stateFor(this.peer.userId).joined && this.theirs?.joined && !this.isGivenUp;
     this.videoFlowedMs = flows && camera && video.active ? (this.videoFlowedMs ?? 0) : undefined;
     // A small first picture is encoded, and gets through an unmeasured network, sooner.
-    const opening = video.scaleResolutionDownBy === 1 && this.isOpening && {scaleResolutionDownBy: 2};
+    const opening = video.scaleResolutionDownBy === 1 &&
+      this.isOpening && {scaleResolutionDownBy: 2};
     this.video?.want(flows ? camera : null, {...video, ...opening});
     this.audio?.want(flows ? microphone : null, {active: true, maxBitrate: AUDIO_BPS});
   }

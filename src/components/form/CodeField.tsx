@@ -8,11 +8,13 @@ export const CodeField = <Values extends FieldValues>(props: FieldOf<Values> & T
     autoCapitalize="characters"
     autoComplete="off"
     autoCorrect={false}
-    style={styles.code}
+    maxFontSizeMultiplier={1.25}
+    style={[styles.code, props.multiline && styles.long]}
     {...props}
   />
 );
 
 const styles = StyleSheet.create({
   code: {minHeight: 88, fontSize: 24, fontWeight: '700', letterSpacing: 2, textAlign: 'center'},
+  long: {minHeight: 140},
 });

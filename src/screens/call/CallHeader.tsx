@@ -30,12 +30,12 @@ export function CallHeader({title, headcount, onPrivacy, onEnd}: Props) {
   return (
     <Row gap="s" style={styles.header}>
       <Tappable name={`${title}. People and encryption`} onPress={onPrivacy} style={styles.titles}>
-        <AppText variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        <AppText variant="heading" numberOfLines={1}>
           {title}
         </AppText>
         <Row gap="xs">
           <Icon name="lock-closed" color="success" size={16} />
-          <AppText color="textMuted" maxFontSizeMultiplier={1.3} style={styles.facts}>
+          <AppText color="textMuted" style={styles.facts}>
             {facts.filter(Boolean).join(' · ')}
           </AppText>
           <Icon name="chevron-forward" color="textMuted" size={16} />

@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
-import {ScreenFrame} from '../../components';
+import {ScreenFrame, TextGrowthLimit} from '../../components';
 import {space, type ColorName} from '../../theme';
 
 export function useIsLandscape() {
@@ -17,7 +17,7 @@ interface Props {
 }
 
 /** Upright, the controls are under the pictures. On its side, the pictures get the whole height. */
-export function CallLayout({ground = 'page', header, stage, children}: Props) {
+function Arrangement({ground = 'page', header, stage, children}: Props) {
   return useIsLandscape() ? (
     <ScreenFrame ground={ground} headerGround={ground}>
       <View style={styles.sideBySide}>
@@ -37,6 +37,12 @@ export function CallLayout({ground = 'page', header, stage, children}: Props) {
     </ScreenFrame>
   );
 }
+
+export const CallLayout = (props: Props) => (
+  <TextGrowthLimit value={useWindowDimensions().width < 380 ? 1.1 : 1.25}>
+    <Arrangement {...props} />
+  </TextGrowthLimit>
+);
 
 const styles = StyleSheet.create({
   sideBySide: {flex: 1, flexDirection: 'row'},

@@ -1,24 +1,20 @@
 import {CALL_CARDS, type CallCard} from '@rallykin/core';
-import {AppText, Icon, Row, Tappable, useLargeText} from '../../components';
+import {AppText, Icon, Row, Tappable} from '../../components';
 import {radius, space, themedStyles} from '../../theme';
 import {cardLooks} from './callWords';
 
 /** Four answers that need no speech. */
 export function CardButtons({onShow}: {onShow(card: CallCard): void}) {
   const styles = useStyles();
-  const twoToARow = useLargeText();
+
   return (
     <Row gap="s" spread>
       {CALL_CARDS.map(card => {
         const {label, icon, tint} = cardLooks[card];
         return (
-          <Tappable
-            key={card}
-            name={label}
-            onPress={() => onShow(card)}
-            style={[styles.card, twoToARow && styles.half]}>
+          <Tappable key={card} name={label} onPress={() => onShow(card)} style={styles.card}>
             <Icon name={icon} tint={tint} size={26} />
-            <AppText variant="label" bold maxFontSizeMultiplier={1.6}>
+            <AppText variant="label" bold>
               {label}
             </AppText>
           </Tappable>
@@ -37,5 +33,4 @@ const useStyles = themedStyles(({colors}) => ({
     borderRadius: radius.medium,
     backgroundColor: colors.card,
   },
-  half: {flexBasis: '40%'},
 }));

@@ -1,5 +1,5 @@
 import {View} from 'react-native';
-import {AppText, Icon, Row, Tappable, toast, useLargeText, type IconName} from '../../components';
+import {AppText, Icon, Row, Tappable, toast, type IconName} from '../../components';
 import {useUnhurried, useStoreField} from '../../context/hooks';
 import type {CallHardware} from '../../services/calls/CallHardware';
 import {radius, space, themedStyles} from '../../theme';
@@ -16,11 +16,11 @@ interface ControlProps {
 function RoundControl({label, name = label, icon, lit, onPress}: ControlProps) {
   const styles = useStyles();
   return (
-    <Tappable name={name} onPress={onPress} style={[styles.control, useLargeText() && styles.half]}>
+    <Tappable name={name} onPress={onPress} style={styles.control}>
       <View style={[styles.disc, lit && styles.lit]}>
         <Icon name={icon} color={lit ? 'page' : 'text'} size={28} />
       </View>
-      <AppText centred maxFontSizeMultiplier={1.6} style={styles.label}>
+      <AppText centred style={styles.label}>
         {label}
       </AppText>
     </Tappable>
@@ -77,7 +77,7 @@ export function DeviceControls({hardware}: {hardware: CallHardware}) {
 const useStyles = themedStyles(({colors}) => ({
   controls: {flexWrap: 'wrap', alignItems: 'flex-start'},
   control: {width: '25%', alignItems: 'center', paddingTop: space.xs, gap: space.xs},
-  half: {width: '50%'},
+
   disc: {
     width: 64,
     height: 64,

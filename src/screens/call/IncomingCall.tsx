@@ -1,4 +1,4 @@
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {firstName, seatOf} from '@rallykin/core';
 import {
   AppText,
@@ -11,21 +11,20 @@ import {
   Row,
   SeatBadge,
   useAnnouncement,
-  useLargeText,
 } from '../../components';
 import {useSwitchboard} from '../../context/Calls';
 import type {OpenCall} from '../../services/calls/Switchboard';
 import {LookScope, radius, space, themedStyles} from '../../theme';
-import {CallLayout, useIsLandscape} from './CallLayout';
+import {CallLayout} from './CallLayout';
 import {useHardwareBack} from './useHardwareBack';
 
-function Halo({name}: {name: string}) {
+function Halo({name, size}: {name: string; size: number}) {
   const styles = useStyles();
   return (
     <View style={styles.halo}>
       <Pulse style={styles.ring} />
       <View style={[styles.ring, styles.innerRing]} />
-      <Avatar name={name} size={132} />
+      <Avatar name={name} size={size} />
     </View>
   );
 }
@@ -33,8 +32,7 @@ function Halo({name}: {name: string}) {
 export function IncomingCall({call}: {call: OpenCall}) {
   const styles = useStyles();
   const switchboard = useSwitchboard();
-  const isLandscape = useIsLandscape();
-  const hasRoom = !useLargeText() && !isLandscape;
+  const {height} = useWindowDimensions();
   const decline = () => switchboard.decline(call);
   const headline = `${firstName(call.caller.displayName)} is calling`;
   useAnnouncement(headline);
@@ -42,7 +40,7 @@ export function IncomingCall({call}: {call: OpenCall}) {
 
   const who = (
     <Column gap="s" style={styles.who}>
-      {hasRoom && <Halo name={call.caller.displayName} />}
+      <Halo name={call.caller.displayName} size={height > 720 ? 132 : 64} />
       <Heading variant="hero" color="onBrandDeep" centred>
         {headline}
       </Heading>
@@ -68,7 +66,7 @@ export function IncomingCall({call}: {call: OpenCall}) {
       }
       stage={who}>
       {/* Above where Join will be, so that a second tap cannot skip the preview. */}
-      <View style={!useLargeText() && styles.answer}>
+      <View style={styles.answer}>
         <LookScope scheme="light">
           <Button
             label="Answer"

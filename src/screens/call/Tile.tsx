@@ -92,8 +92,8 @@ export function Tile({
         </LookScope>
         <Row gap="xs" style={styles.caption}>
           {muted && <Icon name="mic-off" color="danger" size={18} />}
-          {media?.speaking && <Icon name="volume-high" size={18} />}
-          <AppText variant="small" bold numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          {large && media?.speaking && <Icon name="volume-high" size={18} />}
+          <AppText variant="small" bold numberOfLines={1}>
             {caption}
           </AppText>
         </Row>
@@ -127,7 +127,7 @@ const useStyles = themedStyles(({colors}) => ({
   },
   speaking: {borderColor: colors.link},
   caption: {
-    paddingHorizontal: space.m,
+    paddingHorizontal: space.s,
     paddingVertical: space.xs,
     borderRadius: radius.round,
     backgroundColor: colors.page,
@@ -139,5 +139,5 @@ const useStyles = themedStyles(({colors}) => ({
     padding: space.s,
     borderRadius: radius.medium,
   },
-  largeCard: {marginTop: space.xs, paddingHorizontal: space.xl},
+  largeCard: {marginTop: space.xs, paddingHorizontal: space.l},
 }));

@@ -36,8 +36,8 @@ export function AdherenceCard({
   return (
     <Card>
       {children}
-      <Row>
-        <Column grow gap="none">
+      <Row spread gap="xs">
+        <Column gap="none" style={styles.titles}>
           <Heading>{title}</Heading>
           <AppText color="textMuted">{count}</AppText>
         </Column>
@@ -109,4 +109,8 @@ export function LinesCard({title, ticks, series, ...chart}: LinesProps) {
   );
 }
 
-const styles = StyleSheet.create({key: {width: 12, height: 12}, round: {borderRadius: 6}});
+const styles = StyleSheet.create({
+  titles: {flexShrink: 1},
+  key: {width: 12, height: 12},
+  round: {borderRadius: 6},
+});

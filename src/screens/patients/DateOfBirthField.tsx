@@ -23,6 +23,7 @@ export function DateOfBirthField<Values extends FieldValues>(props: FieldOf<Valu
               label={label}
               inputMode="numeric"
               maxLength={12}
+              maxFontSizeMultiplier={1.6}
               value={field.value[box]}
               onChangeText={typed => field.onChange({...field.value, [box]: typed})}
               invalid={fieldState.invalid}

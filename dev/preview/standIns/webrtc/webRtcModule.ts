@@ -33,7 +33,8 @@ export const webRtcModule = {
 
   peerConnectionRestartIce: (id: number) => native(id).browser.restartIce(),
 
-  peerConnectionCreateOffer: async (id: number) => native(id).reply(await native(id).browser.createOffer()),
+  peerConnectionCreateOffer: async (id: number) =>
+    native(id).reply(await native(id).browser.createOffer()),
 
   peerConnectionCreateAnswer: async (id: number) =>
     native(id).reply(await native(id).browser.createAnswer()),
@@ -56,8 +57,6 @@ export const webRtcModule = {
   async transceiverSetDirection(id: number, line: string, direction: RTCRtpTransceiverDirection) {
     native(id).line(line).direction = direction;
   },
-
-  
 
   senderGetStats: async (id: number, line: string) =>
     asJson(native(id).line(line).sender.getStats()),
