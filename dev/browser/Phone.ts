@@ -67,6 +67,13 @@ export class Phone {
 
   kill = () => this.page.goto('about:blank');
 
+  /** The emulator goes on serving a killed app's listeners, and slows down with each. */
+  async quit() {
+    await this.page.evaluate('window.device?.parts.hangUpOnFirestore?.()');
+    await sleep(100);
+    await this.kill();
+  }
+
   control(name: string | RegExp) {
     const roles = ['button', 'tab', 'radio', 'checkbox', 'link'] as const;
     return roles

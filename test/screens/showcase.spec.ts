@@ -66,5 +66,12 @@ test('the demo’s caseload', async ({phoneOf}) => {
   await goOffline(martin);
   await picture(martin, 'today-offline', 'Sit to stand');
   await martin.tap('Messages');
-  await picture(martin, 'messages-offline', 'No connection');
+  await picture(martin, 'messages-offline', 'I can help with Thursday');
+  await goOffline(anita);
+  await anita.tap(/^Kofi/);
+  await picture(anita, 'program-never-opened-offline', 'No connection', AT_WORK);
+  await anita.page.route(/Firestore/, () => {});
+  await anita.change({offline: false});
+  await anita.page.getByRole('progressbar', {name: 'Loading'}).waitFor();
+  await picture(anita, 'program-loading', 'Program', AT_WORK);
 });

@@ -43,6 +43,7 @@ export const test = base.extend({
       if (testInfo.status !== 'passed') {
         await page.screenshot({path: testInfo.outputPath(`${index} ${name}.png`)}).catch(() => {});
       }
+      await phones[index].quit();
       await page.context().close();
     }
     expect(

@@ -1,4 +1,5 @@
 import {signInWithEmailAndPassword} from 'firebase/auth';
+import {disableNetwork} from 'firebase/firestore';
 import {AppRegistry} from 'react-native';
 import {phoneAdapters} from '../../../adapters';
 import {name} from '../../../app.json';
@@ -15,6 +16,7 @@ const login = device.settings.login ?? logins.find(({email}) => email === seeded
 
 registerApp(device.settings.unconfigured ? blankSettings : emulatorSettings, backend => {
   pointAtEmulators(backend, device.settings.ports);
+  device.parts.hangUpOnFirestore = () => disableNetwork(backend.db);
   if (login) {
     device.change({login: undefined});
     signInWithEmailAndPassword(backend.auth, login.email, login.password);

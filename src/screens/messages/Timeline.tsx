@@ -6,7 +6,7 @@ import {AppText, Badge, Button, Column, NotLoaded} from '../../components';
 import {useAccount, useUnsent} from '../../context/Account';
 import {useLastValue, useLive} from '../../context/hooks';
 import {bodyOf, type OutgoingMessage} from '../../services/messages/sending';
-import {liveTimeline, type TimelineItem} from '../../services/messages/timeline';
+import {FIRST_PAGE, liveTimeline, type TimelineItem} from '../../services/messages/timeline';
 import {readableColumn, space} from '../../theme';
 import {nearbyDay} from '../../utils/time';
 import {NOT_WATCHED_LIVE} from '../account/Advice';
@@ -15,8 +15,6 @@ import {KeyNotices} from '../team/SafetyCode';
 import {Bubble} from './Bubble';
 import {othersIn} from './conversationWords';
 import {EventLine} from './EventLine';
-
-const FIRST_PAGE = 30;
 
 export function Timeline({conversation, roster}: {conversation: Conversation; roster: Roster}) {
   const account = useAccount();

@@ -1,9 +1,11 @@
 import {getDocFromServer} from 'firebase/firestore';
 import type {KeyEnvelope} from '@rallykin/core';
+import {unawaited} from '../../utils/inTurn';
 import {recordAt} from '../backend/firebase';
 import {wasDenied} from '../backend/problems';
 import {openEnvelope, type KeyOwner} from '../keys/envelopes';
 import type {KeyPairs} from '../keys/KeyPairs';
+import {mirror, type MirrorPlace} from '../offline/mirror';
 
 export interface SenderKey {
   envelope: KeyEnvelope;
@@ -22,14 +24,17 @@ export class SenderKeys {
   private readonly opened = new Map<string, SenderKey>();
   private readonly fetching = new Map<string, Promise<SenderKey | null>>();
 
-  static of({keyring}: KeyOwner, conversationId: string) {
+  static of({keyring}: KeyOwner, teamId: string, conversationId: string) {
     const conversations = byAccount.get(keyring) ?? new Map<string, SenderKeys>();
-    const keys = conversations.get(conversationId) ?? new SenderKeys(conversationId);
+    const keys = conversations.get(conversationId) ?? new SenderKeys(teamId, conversationId);
     byAccount.set(keyring, conversations.set(conversationId, keys));
     return keys;
   }
 
-  private constructor(private readonly conversationId: string) {}
+  private constructor(
+    private readonly teamId: string,
+    private readonly conversationId: string,
+  ) {}
 
   get scope() {
     return `conversation ${this.conversationId}` as const;
@@ -57,11 +62,20 @@ export class SenderKeys {
     return this.opened.get(id) ?? this.fetching.get(id)!;
   }
 
-  private async fetch(owner: KeyOwner, name: KeyName) {
+  private async download(name: KeyName, place: MirrorPlace) {
     const found = await getDocFromServer(this.recordOf(name)).catch(error =>
       wasDenied(error) ? null : Promise.reject(error),
     );
     const envelope = found?.data();
+    if (envelope) {
+      unawaited(mirror.write(place, envelope));
+    }
+    return envelope;
+  }
+
+  private async fetch(owner: KeyOwner, name: KeyName) {
+    const place: MirrorPlace = [this.teamId, `key-${nameOf(name)}`];
+    const envelope = (await mirror.read<KeyEnvelope>(place)) ?? (await this.download(name, place));
     const key =
       envelope && nameOf(envelope) === nameOf(name) && openEnvelope(owner, this.scope, envelope);
     return key ? this.remember({envelope, key}) : null;

@@ -61,7 +61,7 @@ export async function deliverMessage(account: Account, job: Job<OutgoingMessage>
   const {id, content, files} = job;
   const {teamId, conversationId} = content;
   const senderId = account.user.id;
-  const keys = SenderKeys.of(account, conversationId);
+  const keys = SenderKeys.of(account, teamId, conversationId);
   const record = recordAt<Message>(`conversations/${conversationId}/messages/${id}`);
   const body = bodyOf(account, job);
   if (!body) {

@@ -17,13 +17,18 @@ export interface OpenedMessage extends Pick<Message, 'id' | 'senderId' | 'create
 
 export type TimelineItem = OpenedMessage | ConversationEvent;
 
+export const FIRST_PAGE = 30;
+
 const openedBefore = new WeakMap<Message, OpenedMessage>();
 
-async function open(owner: KeyOwner, conversationId: string, message: Message) {
+async function open(owner: KeyOwner, conversation: Conversation, message: Message) {
   if (!openedBefore.has(message)) {
     const {id, senderId, createdAt} = message;
-    const found = await SenderKeys.of(owner, conversationId).find(owner, message);
-    const body = found && openMessage(found.key, conversationId, message);
+    const found = await SenderKeys.of(owner, conversation.teamId, conversation.id).find(
+      owner,
+      message,
+    );
+    const body = found && openMessage(found.key, conversation.id, message);
     openedBefore.set(message, {
       kind: 'message',
       id,
@@ -37,7 +42,8 @@ async function open(owner: KeyOwner, conversationId: string, message: Message) {
 }
 
 /** The newest messages and announcements since this person joined, newest first. */
-export function liveTimeline(owner: KeyOwner, {id, joinedAt}: Conversation, count: number) {
+export function liveTimeline(owner: KeyOwner, conversation: Conversation, count: number) {
+  const {id, teamId, joinedAt} = conversation;
   const since = joinedAt[owner.user.id] ?? 0;
   const newest = <T>(part: string) =>
     liveRecords(
@@ -48,6 +54,7 @@ export function liveTimeline(owner: KeyOwner, {id, joinedAt}: Conversation, coun
         orderBy('createdAt', 'desc'),
         limit(count),
       ),
+      count <= FIRST_PAGE ? [teamId, `${count}-${part}-${id}`] : undefined,
     );
 
   return Live.shared<{items: TimelineItem[]; hasOlder: boolean}>(
@@ -60,15 +67,18 @@ export function liveTimeline(owner: KeyOwner, {id, joinedAt}: Conversation, coun
       }));
       return stored.follow(page => {
         latest = page;
-        Promise.all(page.messages.map(message => open(owner, id, message))).then(messages => {
-          if (latest === page) {
-            const items = [...messages, ...page.events].sort((a, b) => b.createdAt - a.createdAt);
-            emit({
-              items: items.slice(0, count),
-              hasOlder: page.messages.length + page.events.length >= count,
-            });
-          }
-        }, fail);
+        Promise.all(page.messages.map(message => open(owner, conversation, message))).then(
+          messages => {
+            if (latest === page) {
+              const items = [...messages, ...page.events].sort((a, b) => b.createdAt - a.createdAt);
+              emit({
+                items: items.slice(0, count),
+                hasOlder: page.messages.length + page.events.length >= count,
+              });
+            }
+          },
+          fail,
+        );
       }, fail);
     },
   );
