@@ -435,6 +435,12 @@ service cloud.firestore {
       allow read: if isListedIn(resource.data);
 
       match /participants/{userId} {
+        // Turning a call down is only ever a first word, so a late one throws nobody out.
+        function isNewEntry() {
+          return incoming().enteredAt == request.time
+            && (resource == null || incoming().state in ['ready', 'joined']);
+        }
+
         allow read: if isListedIn(call());
         // Only a new entry may change the instance, so a late write from an old one is refused.
         allow create, update: if isSelf(userId)
@@ -448,7 +454,7 @@ service cloud.firestore {
           && incoming().offeredTo.size() <= 9
           && isText(incoming().offeredTo.join(''), 0, 324)
           && incoming().seenAt == request.time
-          && (incoming().enteredAt == request.time || (keeps('enteredAt') && keeps('instance')))
+          && (isNewEntry() || (keeps('enteredAt') && keeps('instance')))
           && (incoming().joinedAt in [null, request.time] || keeps('joinedAt'));
       }
 

@@ -1,4 +1,4 @@
-import {weekdayOf} from '@rallykin/core';
+import {addDays, weekdayOf} from '@rallykin/core';
 import {storedIn} from '../support/admin';
 import {
   attach,
@@ -12,7 +12,7 @@ import {
 } from '../support/journeys';
 import {newTeam} from '../support/people';
 import {expect, sees, seesNo, test} from '../support/phones';
-import {PDF, prescribed, today} from '../support/program';
+import {noonOn, PDF, prescribed, today} from '../support/program';
 
 test('6: an exercise with a PDF, prescribed Mon/Wed/Fri, shows on Wednesday and not on Tuesday', async ({
   phoneOf,
@@ -34,7 +34,7 @@ test('6: an exercise with a PDF, prescribed Mon/Wed/Fri, shows on Wednesday and 
   await martin.tap('Got it');
   const wakeOn = async weekday => {
     await martin.page.clock.setSystemTime(
-      Date.now() + (7 + weekday - weekdayOf(today())) * 86_400_000,
+      noonOn(addDays(today(), 7 + weekday - weekdayOf(today()))),
     );
     await martin.leaveAndReturn();
   };

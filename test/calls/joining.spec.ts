@@ -6,6 +6,7 @@ import {
   callTheTeam,
   hangUp,
   holdCall,
+  joinedRowOf,
   holdsNothing,
   receives,
   tileOf,
@@ -99,8 +100,8 @@ test('fault 6: two people, then three, then the starter leaves', async ({phoneOf
     await phoneOf(team.anita),
     await phoneOf(team.jo),
   ];
-  await holdCall(martin, anita);
-  await jo.tap('Not now', 'Join the call', 'Join');
+  await Promise.all([holdCall(martin, anita), jo.tap('Not now')]);
+  await jo.tap('Join the call', 'Join');
   await allSeeAndHear(martin, anita, jo);
   await hangUp(martin);
   await expect(tileOf(jo, 'Martin')).toBeHidden();
@@ -197,10 +198,11 @@ test('fault 3: when every app is killed, the call ends and a new one can start',
   const [martin, anita] = [await phoneOf(team.martin), await phoneOf(team.anita)];
   await holdCall(martin, anita);
   const callId = await liveCallIn(team.teamId);
+  const rows = await Promise.all(
+    [team.martin, team.anita].map(person => joinedRowOf(person, team.teamId)),
+  );
   await Promise.all([martin.kill(), anita.kill()]);
-  for (const {id} of [team.martin, team.anita]) {
-    await admin.doc(`callSessions/${callId}/participants/${id}`).update({seenAt: ago(160)});
-  }
+  await Promise.all(rows.map(row => row.update({seenAt: ago(160)})));
   await Promise.all([martin.start(), anita.start()]);
   await expect.poll(() => liveCallIn(team.teamId)).toBeNull();
   await holdCall(martin, anita);

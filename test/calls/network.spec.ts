@@ -7,6 +7,7 @@ import {
   allSeeAndHear,
   callTheTeam,
   holdCall,
+  joinedRowOf,
   receives,
   tileOf,
   voicesHeardBy,
@@ -52,10 +53,12 @@ test('fault 5: mute holds through a camera switch, a reconnection and a newcomer
   const [{sound}] = await anita.links();
 
   await martin.tap('Switch camera');
+  network.blackOut();
   network.cutExistingPaths();
   await expect
     .poll(() => anita.asked('announce'))
     .toContainEqual(['Martin · Patient: Reconnecting']);
+  network.restore();
   await receives(martin, {pictures: 1, voices: 1});
   const jo = await phoneOf(team.jo);
   await jo.tap(/^(Answer|Join the call)$/, 'Join');
@@ -97,10 +100,7 @@ test('fault 11: a stalled Firestore, and stale documents, do not disturb a call'
   const martin = await phoneOf(team.martin);
   const anita = await phoneOf(team.anita, {ports: {firestore: line.port}});
   await holdCall(martin, anita);
-  const anitasRow = admin.doc(
-    `callSessions/${await liveCallIn(team.teamId)}/participants/${team.anita.id}`,
-  );
-  await expect.poll(async () => (await anitasRow.get()).get('state')).toBe('joined');
+  const anitasRow = await joinedRowOf(team.anita, team.teamId);
   line.stall();
   await anitasRow.update({seenAt: ago(600)});
   await sleep(4000);

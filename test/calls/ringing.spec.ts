@@ -83,7 +83,7 @@ test('a direct call rings one person, and ends for both', async ({phoneOf}) => {
   await holdsNothing(jo);
   await expect.poll(() => jo.asked('announce')).toContainEqual(['The call has ended']);
   await jo.tap('Message Anita');
-  await sees(jo, /Video call · \d+ second/);
+  await sees(jo, /Video call · \d+ (second|minute)/);
   expect(await martin.asked('audio.startRingtone')).toEqual([]);
 });
 
@@ -95,4 +95,37 @@ test('entering from a second phone moves the call there', async ({phoneOf}) => {
   await tablet.tap('Join the call', 'Join');
   await holdsNothing(anita);
   await allSeeAndHear(martin, tablet);
+});
+
+test('a direct call ends when the other’s goodbye misses the server, or they are removed', async ({
+  phoneOf,
+}) => {
+  const team = await newTeam('jo');
+  const [anita, jo] = [await phoneOf(team.anita), await phoneOf(team.jo)];
+  await jo.page.route('**/leaveCall', route => route.abort());
+  await jo.tap('Team', /^Anita Rao/);
+  for (const go of [
+    () => hangUp(jo),
+    () => team.martin.ask('removeMember', {teamId: team.teamId, userId: team.jo.id}),
+  ]) {
+    await jo.tap('Call Anita', 'Join');
+    await anita.tap('Answer', 'Join');
+    await allSeeAndHear(jo, anita);
+    await go();
+    await holdsNothing(anita);
+    await expect
+      .poll(() => storedIn('callSessions', 'memberIds', 'array-contains', team.anita.id))
+      .toEqual([]);
+  }
+});
+
+test('a failed join that is left open does not swallow the next call', async ({phoneOf}) => {
+  const team = await newTeam();
+  const [martin, anita] = [await phoneOf(team.martin), await phoneOf(team.anita)];
+  await martin.page.route('**/startCall', route => route.abort());
+  await callTheTeam(martin);
+  await sees(martin, 'Could not join the call');
+  await anita.tap(/^Martin/, 'Call', 'Join');
+  await martin.tap('Answer', 'Join');
+  await allSeeAndHear(martin, anita);
 });

@@ -13,7 +13,7 @@ import {
 } from '../support/journeys';
 import {newTeam} from '../support/people';
 import {expect, sees, seesNo, test} from '../support/phones';
-import {PHOTO, prescribed, today} from '../support/program';
+import {noonOn, PHOTO, prescribed, today} from '../support/program';
 import {TcpProxy} from '../support/TcpProxy';
 
 test('an entry’s mood, text and photo reach the therapist, and undoing it deletes the photo', async ({
@@ -109,7 +109,7 @@ test('a therapist narrows to a discipline and taps a day; after a quiet week, li
     [3, '7%'],
     [8, '0%'],
   ]) {
-    await anita.page.clock.setSystemTime(Date.parse(`${addDays(today(), daysLater)}T12:00Z`));
+    await anita.page.clock.setSystemTime(noonOn(addDays(today(), daysLater)));
     await anita.leaveAndReturn();
     await anita.tap(new RegExp(`^Martin.* ${percent}`), 'Journal');
     await expect(adherence).toHaveText(percent);

@@ -7,6 +7,7 @@ import {invite, TIME_ZONE} from '../../dev/seed/teams';
 import {stored, storedIn} from '../support/admin';
 import {hasIndex, shapeOf} from '../support/indexes';
 import {runHere} from '../support/inProcess';
+import {LONGEST_TEST_MS, waitOutMidnight} from '../support/midnight';
 import {newTeam, newTherapist} from '../support/people';
 import {prescribed, today} from '../support/program';
 import {eventually, outcomeOf} from '../support/refusals';
@@ -19,8 +20,11 @@ const PDF = 'Standing safely.pdf';
 
 const sentQueries = jest.spyOn(Query.prototype, 'toProto');
 
+beforeEach(waitOutMidnight, 2 * LONGEST_TEST_MS);
+
 afterAll(() => {
   const shapes = sentQueries.mock.results.map(({value}) => shapeOf(value.structuredQuery));
+  expect(shapes.length).toBeGreaterThan(0);
   expect(shapes.filter(shape => !hasIndex(shape))).toEqual([]);
 });
 

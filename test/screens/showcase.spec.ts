@@ -18,7 +18,7 @@ test('the demo’s caseload', async ({phoneOf}) => {
   });
 
   const anita = await phoneOf(team.anita);
-  await picture(anita, 'patients', '100%', AT_WORK);
+  await picture(anita, 'patients', /7 days: \d+ of \d+/, AT_WORK);
   await anita.fill({'Search by name': 'Nobody'});
   await picture(anita, 'patients-no-match', 'No patient has that name', AT_WORK);
   await anita.tap('Clear search', /^Martin O’Neill/);

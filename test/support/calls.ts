@@ -1,5 +1,6 @@
 import {setTimeout as sleep} from 'node:timers/promises';
 import {expect} from '@playwright/test';
+import {admin, liveCallIn} from './admin';
 
 export const callTheTeam = patient => patient.tap('Team', 'Call the team');
 
@@ -69,3 +70,10 @@ export const holdsNothing = phone =>
   expect
     .poll(() => leftovers(phone))
     .toEqual({links: 0, tracks: 0, streams: 0, service: 0, audioSession: 0});
+
+/** Their participant document, once the phone's last write to it has landed. */
+export async function joinedRowOf({id}, teamId) {
+  const row = admin.doc(`callSessions/${await liveCallIn(teamId)}/participants/${id}`);
+  await expect.poll(async () => (await row.get()).get('state')).toBe('joined');
+  return row;
+}

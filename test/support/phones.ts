@@ -4,6 +4,7 @@ import {MediaNetwork} from '../../dev/browser/MediaNetwork';
 import {Phone} from '../../dev/browser/Phone';
 import {onFirestoreMessage} from './firestoreTraffic';
 import {hasIndex, shapeOf} from './indexes';
+import {LONGEST_TEST_MS, waitOutMidnight} from './midnight';
 
 export {expect};
 
@@ -15,6 +16,11 @@ export const test = base.extend({
       await browser.close();
     },
     {scope: 'worker'},
+  ],
+
+  oneDay: [
+    ({playwright: _}, provide) => waitOutMidnight().then(provide),
+    {auto: true, timeout: 2 * LONGEST_TEST_MS},
   ],
 
   network: async ({browser: _}, provide) => {

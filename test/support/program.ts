@@ -6,6 +6,8 @@ import {sample} from '../../dev/seed/sealed';
 
 export {today};
 
+export const noonOn = day => Date.parse(`${day}T12:00Z`);
+
 export const PDF = sample('Standing safely.pdf');
 export const PHOTO = sample('Sit to stand.png');
 export const VIDEO = sample('Sit to stand.mp4');
@@ -22,7 +24,7 @@ export async function prescribed(
     ...byPath('exercises', [exercise]),
     ...byPath('programItems', [item]),
     ...(daysAgo && {
-      [`teams/${team.teamId}`]: {patientJoinedAt: Date.now() - daysAgo * 86_400_000},
+      [`teams/${team.teamId}`]: {patientJoinedAt: noonOn(start)},
     }),
   });
   return item;

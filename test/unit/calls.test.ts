@@ -87,6 +87,7 @@ test('a call’s length is the time with two or more in it', () => {
   const stay = (from, to) => ({joinedAt: from && from * 1000, seenAt: to * 1000});
   expect(talkSeconds([stay(1, 900), stay(20, 100), stay(50, 620), stay(null, 999)])).toBe(600);
   expect(talkSeconds([stay(1, 900), stay(null, 30)])).toBe(0);
+  expect(talkSeconds([stay(1, 3600), stay(60, 120), stay(3000, 3060)])).toBe(120);
   expect([1, 59, 1080, 3600, 3900].map(lengthInWords)).toEqual([
     '1 second',
     '59 seconds',

@@ -54,14 +54,25 @@ export const isRinging = (call: CallSession, now: number) => now - call.startedA
 export const awaitsStarter = (call: CallSession, participants: Participant[], now: number) =>
   isRinging(call, now) && !participants.some(({userId}) => userId === call.startedBy);
 
-/** From the second person's joining to the last sign of life of the last but one. */
+/** The time for which two or more people were in the call. */
 export function talkSeconds(participants: Participant[]) {
-  const joined = participants.filter(({joinedAt}) => joinedAt !== null);
-  const start = joined.map(({joinedAt}) => joinedAt!).sort((a, b) => a - b)[1];
-  const end = joined.map(({seenAt}) => seenAt).sort((a, b) => b - a)[1];
-  return start === undefined || end === undefined
-    ? 0
-    : Math.max(0, Math.ceil((end - start) / 1000));
+  const comings = participants
+    .flatMap(({joinedAt, seenAt}) =>
+      joinedAt === null
+        ? []
+        : [
+            {time: joinedAt, change: 1},
+            {time: seenAt, change: -1},
+          ],
+    )
+    .sort((a, b) => a.time - b.time);
+  let [present, ms, since] = [0, 0, 0];
+  for (const {time, change} of comings) {
+    ms += present > 1 ? time - since : 0;
+    present += change;
+    since = time;
+  }
+  return Math.ceil(ms / 1000);
 }
 
 export const CALL_CARDS = ['yes', 'no', 'slower', 'again'] as const;

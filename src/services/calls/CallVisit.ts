@@ -1,7 +1,7 @@
 import {v4 as uuid} from 'uuid';
 import {cleanUp, Store, type Stop} from '@rallykin/core';
 import type {CallAdapter, CallTransport} from '../../types/call';
-import {unawaited} from '../../utils/inTurn';
+import {takingTurns, unawaited} from '../../utils/inTurn';
 import {askServer} from '../backend/askServer';
 import {network, requireNetwork} from '../backend/network';
 import {PATIENCE_MS, PlainProblem, sentenceFor, UNREACHABLE, wasDenied} from '../backend/problems';
@@ -18,6 +18,9 @@ interface Progress {
   problem: string | null;
   outcome: 'left' | 'ended' | 'movedToAnotherPhone' | null;
 }
+
+// So that one call's late goodbye cannot end the next.
+const inTurn = takingTurns();
 
 /** One person's stay in one call, from pressing Call or Answer to leaving. */
 export class CallVisit extends Store<Progress> {
@@ -77,6 +80,9 @@ export class CallVisit extends Store<Progress> {
 
   leave = () => this.finish('left');
 
+  /** It is over through no choice of this person's. */
+  end = () => this.finish('ended');
+
   // Nobody is rung while the caller is still in the permission screens.
   private startOnceDevicesAreReady() {
     const {access} = this.hardware;
@@ -108,6 +114,11 @@ export class CallVisit extends Store<Progress> {
         () => clearTimeout(patience),
         liveCallScene(callId, this.target.teamId).follow(this.followScene, this.fail),
       );
+      // What was already known of the call may have ended this attempt on the spot.
+      if (this.attempt !== attempt) {
+        cleanUp(...attempt);
+        return;
+      }
       await (this.get().joined ? this.transport.join(callId) : this.transport.prepare(callId));
     } catch (error) {
       if (this.attempt === attempt) {
@@ -119,12 +130,14 @@ export class CallVisit extends Store<Progress> {
   private async startCall() {
     warmWriteStream(this.me.userId);
     unawaited(this.me.relay.iceSettings());
-    const {callId} = await askServer('startCall', {conversationId: this.target.conversationId});
-    if (this.get().outcome) {
-      // They hung up while the server was starting it.
-      unawaited(askServer('leaveCall', {callId, instance: uuid()}));
-    }
-    return callId;
+    return inTurn(async () => {
+      const {callId} = await askServer('startCall', {conversationId: this.target.conversationId});
+      if (this.get().outcome) {
+        // They hung up while the server was starting it.
+        await askServer('leaveCall', {callId, instance: uuid()});
+      }
+      return callId;
+    });
   }
 
   private openChannel = (callId: string) => {
@@ -140,12 +153,20 @@ export class CallVisit extends Store<Progress> {
   private followScene = (scene: CallScene) => {
     unawaited(this.me.pins.pinNewcomers(scene.roster.members));
     this.room.show(scene);
+    // The other person was removed, or hung up with no network to tell the server.
+    const {kind, memberIds} = scene.session;
+    const otherHasLeft = scene.participants.some(
+      ({userId, state}) => userId !== this.me.userId && state === 'left',
+    );
+    if (memberIds.length < 2 || (kind === 'direct' && otherHasLeft)) {
+      this.end();
+    }
   };
 
   private fail = (error: unknown) => {
     // The rules shut everyone out of a call that has ended.
     if (wasDenied(error)) {
-      this.finish('ended');
+      this.end();
     } else {
       this.dropAttempt();
       this.update({problem: sentenceFor(error)});
@@ -165,7 +186,7 @@ export class CallVisit extends Store<Progress> {
         ...this.stops,
         () => this.dropAttempt(),
         () => this.hardware.release(),
-        () => outcome === 'left' && this.sayGoodbye(),
+        () => outcome !== 'movedToAnotherPhone' && this.sayGoodbye(),
       );
       this.update({outcome});
     }
@@ -181,6 +202,7 @@ export class CallVisit extends Store<Progress> {
     } else {
       turnDown(callId, this.me.userId, 'declined');
     }
-    unawaited(askServer('leaveCall', {callId, instance: this.channel?.self.instance ?? uuid()}));
+    const instance = this.channel?.self.instance ?? uuid();
+    unawaited(inTurn(() => askServer('leaveCall', {callId, instance})));
   }
 }

@@ -56,7 +56,7 @@ export class Switchboard extends Store<Lines> {
   private readonly watches = new Map<string, Watch>();
   private clockIsSet = false;
   private clock?: ReturnType<typeof setTimeout>;
-  private stopRinging?: Stop;
+  private bell?: {callId: string; stop: Stop};
 
   constructor(
     private readonly me: Caller,
@@ -95,7 +95,7 @@ export class Switchboard extends Store<Lines> {
         this.update({visit: null});
       }
     });
-    this.update({visit, incoming: null});
+    this.update({visit: visit.get().outcome ? null : visit, incoming: null});
     this.review();
   }
 
@@ -114,6 +114,10 @@ export class Switchboard extends Store<Lines> {
       if (!sessions.some(({id}) => id === callId)) {
         stop?.();
         this.watches.delete(callId);
+        const {visit} = this.get();
+        if (visit?.get().callId === callId) {
+          visit.end();
+        }
       }
     }
     for (const {id, teamId} of sessions.filter(session => !this.watches.has(session.id))) {
@@ -152,6 +156,10 @@ export class Switchboard extends Store<Lines> {
     if (!visit) {
       this.ringFor(ringing);
       this.update({incoming: ringing});
+    } else if (ringing && visit.get().problem && ringing.callId !== visit.get().callId) {
+      // A failed join that nobody has closed is no reason to miss the next call.
+      visit.leave();
+      this.review();
     } else if (ringing?.conversationId === visit.target.conversationId) {
       this.markDealtWith(ringing.callId);
     } else if (ringing) {
@@ -203,11 +211,12 @@ export class Switchboard extends Store<Lines> {
   }
 
   private ringFor(call: OpenCall | null) {
-    if (!call) {
-      this.stopRinging?.();
-      this.stopRinging = undefined;
-    } else if (!this.stopRinging) {
-      this.stopRinging = ring();
+    if (call?.callId === this.bell?.callId) {
+      return;
+    }
+    this.bell?.stop();
+    this.bell = call ? {callId: call.callId, stop: ring()} : undefined;
+    if (call) {
       warmWriteStream(this.me.userId);
       const ours = this.me.publicKey;
       call.present.forEach(({publicKey}) => this.me.keyring.sharedKey({ours, theirs: publicKey}));

@@ -1,0 +1,10 @@
+import './reading';
+import './serverOnly';
+import './accounts';
+import './files';
+import './program';
+import './journal';
+import './conversations';
+import './calls';
+
+export {cases} from './attempts';
