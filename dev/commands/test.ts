@@ -54,9 +54,18 @@ command(async ([only, ...options]) => {
       `There is no test part "${only}". Choose from: ${Object.keys(parts).join(', ')}.`,
     );
   }
+  const failed: string[] = [];
   for (const name of only ? [only] : Object.keys(parts)) {
     const start = Date.now();
-    await parts[name]!(options);
-    console.log(`✔ ${name} (${Math.round((Date.now() - start) / 1000)} s)\n`);
+    await parts[name]!(options).catch(error => {
+      console.error(error.message);
+      failed.push(name);
+    });
+    console.log(
+      `${failed.includes(name) ? '✘' : '✔'} ${name} (${Math.round((Date.now() - start) / 1000)} s)\n`,
+    );
+  }
+  if (failed.length > 0) {
+    throw new Advice(`These parts failed: ${failed.join(', ')}.`);
   }
 });
