@@ -79,14 +79,16 @@ export function Screen({hero, actions, pinActions, children, ...frame}: Props) {
 }
 
 interface ListProps<T>
-  extends Omit<Props, 'actions' | 'pinActions'>, Pick<FlatListProps<T>, 'onEndReached'> {
+  extends
+    Omit<Props, 'actions' | 'pinActions'>,
+    Pick<FlatListProps<T>, 'onEndReached' | 'initialNumToRender'> {
   items: T[];
   rowFor(item: T): ReactNode;
 }
 
 /** A screen whose rows are drawn only as they come into view. Its children stand above them. */
 export function ListScreen<T extends {id: string}>(props: ListProps<T>) {
-  const {hero, items, rowFor, onEndReached, children, ...frame} = props;
+  const {hero, items, rowFor, onEndReached, initialNumToRender, children, ...frame} = props;
   const styles = useStyles();
   return (
     <ScreenFrame {...frame}>
@@ -96,6 +98,7 @@ export function ListScreen<T extends {id: string}>(props: ListProps<T>) {
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         onEndReached={onEndReached}
+        initialNumToRender={initialNumToRender}
         ListHeaderComponent={
           <>
             {hero}

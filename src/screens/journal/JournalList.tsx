@@ -106,7 +106,12 @@ export function JournalList({header, rehab: {value: rehab, ...loading}, children
     () => rehab && progressOver(rehab, length, discipline),
     [rehab, length, discipline],
   );
-  const list = {header, ground: 'brand', items: progress?.records ?? []} as const;
+  const list = {
+    header,
+    ground: 'brand',
+    initialNumToRender: 2,
+    items: progress?.records ?? [],
+  } as const;
   if (!rehab || !progress) {
     return (
       <ListScreen {...list} rowFor={() => null}>

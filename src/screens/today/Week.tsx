@@ -1,5 +1,5 @@
 import {dayFrom, dayInWords, isDue, sentenceCase, weekOf} from '@rallykin/core';
-import {AppText, BackBar, Card, Screen} from '../../components';
+import {AppText, BackBar, Card, ListScreen} from '../../components';
 import type {Rehab} from '../../context/Rehab';
 import type {RouteProps} from '../../types/routes';
 import {WithRehab} from '../program/WithRehab';
@@ -22,11 +22,12 @@ function DayCard({rehab, day}: {rehab: Rehab; day: string}) {
 export const Week = ({route}: RouteProps<'Week'>) => (
   <WithRehab teamId={route.params.teamId} title={TITLE}>
     {rehab => (
-      <Screen header={<BackBar title={TITLE} />}>
-        {weekOf(rehab.today).map(day => (
-          <DayCard key={day} rehab={rehab} day={day} />
-        ))}
-      </Screen>
+      <ListScreen
+        header={<BackBar title={TITLE} />}
+        items={weekOf(rehab.today).map(day => ({id: day}))}
+        initialNumToRender={2}
+        rowFor={({id}) => <DayCard rehab={rehab} day={id} />}
+      />
     )}
   </WithRehab>
 );
