@@ -2,7 +2,7 @@ import {isListening, requireFreePorts, startServer} from './command';
 import {requireProgram} from './programs';
 
 // Not 3478, where an installed coturn service may be listening.
-const PORT = 34780;
+const PORT = 3578;
 
 export const relayEnv = {
   ICE_URLS: `turn:127.0.0.1:${PORT}`,

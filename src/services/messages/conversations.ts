@@ -18,7 +18,7 @@ export const liveConversations = (userId: string, count = CONVERSATIONS_PER_PAGE
       orderBy('updatedAt', 'desc'),
       limit(count),
     ),
-    count === CONVERSATIONS_PER_PAGE ? ['own', 'conversations'] : undefined,
+    count === CONVERSATIONS_PER_PAGE ? ['lists', 'conversations'] : undefined,
   );
 
 export const liveConversation = (teamId: string, id: string) =>

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {takingTurns} from '../../utils/inTurn';
 
-/** A team's id or "own", and a name within it. */
+/** A team's id, "own", or "lists" for those that span teams; and a name within it. */
 export type MirrorPlace = [scope: string, name: string];
 
 const ROOT = 'rallykin/v1/mirror/';
@@ -45,9 +45,13 @@ class Mirror {
   }
 
   /** Wipes every other team's. */
-  keepTeams(teamIds: string[]) {
+  async keepTeams(teamIds: string[]) {
+    const lost = this.teamIds?.filter(id => !teamIds.includes(id)) ?? [];
     this.teamIds = teamIds;
-    return this.inTurn(() => this.sweep());
+    await this.inTurn(() => this.sweep());
+    if (lost.length > 0) {
+      await this.dropFromLists(lost);
+    }
   }
 
   clear = () => this.inTurn(() => this.sweep(() => false));
@@ -77,6 +81,19 @@ class Mirror {
 
   private keyOf = (place: MirrorPlace) => `${ROOT}${this.ownerId}/${place.join('/')}`;
 
+  private async dropFromLists(teamIds: string[]) {
+    const names = (await AsyncStorage.getAllKeys()).flatMap(
+      key => /\/lists\/(\w+)$/.exec(key)?.[1] ?? [],
+    );
+    for (const name of names) {
+      const records = (await this.read<{id: string; teamId?: string}[]>(['lists', name])) ?? [];
+      await this.write(
+        ['lists', name],
+        records.filter(({id, teamId = id}) => !teamIds.includes(teamId)),
+      );
+    }
+  }
+
   private async pageKeys(key: string) {
     return Array.from(
       {length: Number(await AsyncStorage.getItem(key))},
@@ -86,7 +103,10 @@ class Mirror {
 
   private keeps(key: string) {
     const [ownerId, scope = ''] = key.slice(ROOT.length).split('/');
-    return ownerId === this.ownerId && (scope === 'own' || (this.teamIds?.includes(scope) ?? true));
+    return (
+      ownerId === this.ownerId &&
+      (scope === 'own' || scope === 'lists' || (this.teamIds?.includes(scope) ?? true))
+    );
   }
 
   private async sweep(keeps = (key: string) => this.keeps(key)) {

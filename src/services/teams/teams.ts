@@ -18,11 +18,11 @@ const activeMembers = (teamId: string) =>
   );
 
 export const liveTeams = (userId: string) =>
-  liveRecords(`teams of ${userId}`, recordsListing<Team>('teams', userId), ['own', 'teams']);
+  liveRecords(`teams of ${userId}`, recordsListing<Team>('teams', userId), ['lists', 'teams']);
 
 export const liveSummaries = (userId: string) =>
   liveRecords(`summaries of ${userId}`, recordsListing<TeamSummary>('teamSummaries', userId), [
-    'own',
+    'lists',
     'summaries',
   ]);
 
