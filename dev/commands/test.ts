@@ -28,7 +28,6 @@ const parts: Record<string, (options: string[]) => Promise<unknown>> = {
   lint: () => runTool('eslint', '.', '--ext=.js,.mjs,.ts,.mts,.tsx', '--max-warnings=0'),
   types: () => Promise.all(['.', 'functions', 'dev'].map(folder => runTool('tsc', '-p', folder))),
   unit: options => inJest('unit', options),
-  // Before the rest, because it starts emulators of its own.
   demo: () => runCommand('demo', '--check'),
   rules: onBackend('rules'),
   functions: onBackend('functions'),
@@ -43,24 +42,12 @@ const parts: Record<string, (options: string[]) => Promise<unknown>> = {
   bundle: () => runCommand('bundle'),
 };
 
-command(async ([only, ...options]) => {
-  if (only === 'servers') {
-    await needPhones();
-    console.log('Ready for "npx jest" and "npx playwright test". Ctrl-C stops the servers.');
-    await untilInterrupted();
-  }
-  if (only && !parts[only]) {
-    throw new Advice(
-      `There is no test part "${only}". Choose from: ${Object.keys(parts).join(', ')}.`,
-    );
-  }
+/** Each part gets servers of its own: the Firestore emulator slows as closed listeners pile up. */
+async function runEveryPart() {
   const failed: string[] = [];
-  for (const name of only ? [only] : Object.keys(parts)) {
+  for (const name of Object.keys(parts)) {
     const start = Date.now();
-    await parts[name]!(options).catch(error => {
-      console.error(error.message);
-      failed.push(name);
-    });
+    await runCommand('test', name).catch(() => failed.push(name));
     console.log(
       `${failed.includes(name) ? '✘' : '✔'} ${name} (${Math.round((Date.now() - start) / 1000)} s)\n`,
     );
@@ -68,4 +55,22 @@ command(async ([only, ...options]) => {
   if (failed.length > 0) {
     throw new Advice(`These parts failed: ${failed.join(', ')}.`);
   }
+}
+
+command(async ([only, ...options]) => {
+  if (!only) {
+    return runEveryPart();
+  }
+  if (only === 'servers') {
+    await needPhones();
+    console.log('Ready for "npx jest" and "npx playwright test". Ctrl-C stops the servers.');
+    await untilInterrupted();
+  }
+  const part = parts[only];
+  if (!part) {
+    throw new Advice(
+      `There is no test part "${only}". Choose from: ${Object.keys(parts).join(', ')}.`,
+    );
+  }
+  await part(options);
 });
