@@ -57,12 +57,21 @@ export function isListening(port: number) {
     .finally(() => socket.destroy());
 }
 
+async function untilFree(port: number) {
+  const deadline = Date.now() + 60_000;
+  while ((await isListening(port)) && Date.now() < deadline) {
+    await sleep(200);
+  }
+}
+
+/** The ports must be free now, and the command does not end until they are free again. */
 export async function requireFreePorts(ports: number[]) {
   for (const port of ports) {
     if (await isListening(port)) {
       throw new Advice(`Port ${port} is in use. Stop the demo, or whatever else holds it.`);
     }
   }
+  onExit(() => Promise.all(ports.map(untilFree)));
 }
 
 interface Server {
