@@ -1,4 +1,5 @@
 import {setTimeout as sleep} from 'node:timers/promises';
+import {PRESENCE_REFRESH_MS} from '@rallykin/core';
 import {firestoreEmulator} from '../../dev/emulatorSettings';
 import {admin, ago, liveCallIn, storedIn} from '../support/admin';
 import {
@@ -225,4 +226,23 @@ test('a failed join says so, and Retry mends it', async ({phoneOf}) => {
   await martin.tap('Retry', 'Join');
   await anita.tap('Answer', 'Join');
   await allSeeAndHear(martin, anita);
+});
+
+test('a phone that has joined keeps its presence fresh, so a long call stays open', async ({
+  phoneOf,
+}) => {
+  const team = await newTeam();
+  const martin = await phoneOf(team.martin);
+  await martin.page.evaluate(refreshMs => {
+    const repeat = window.setInterval;
+    window.setInterval = (work, ms) => repeat(work, ms === refreshMs ? 1000 : ms);
+  }, PRESENCE_REFRESH_MS);
+  await callTheTeam(martin);
+  await martin.tap('Join');
+  const row = await joinedRowOf(team.martin, team.teamId);
+  const msPresent = async () => {
+    const {joinedAt, seenAt} = (await row.get()).data();
+    return seenAt.toMillis() - joinedAt.toMillis();
+  };
+  await expect.poll(msPresent).toBeGreaterThan(3000);
 });

@@ -100,7 +100,8 @@ export class FirestoreChannel implements SignalChannel {
     const batch = writeBatch(backend().db).set(this.ownRecord(), {
       ...newParticipant(this.self.userId, this.self.instance, this.state),
       offeredTo: offers.map(({to}) => to.instance),
-      joinedAt: this.joinedAt() ?? null,
+      joinedAt: this.firstJoinedAt(),
+      ...this.stampIfFirstJoin(),
     });
     offers.forEach(offer => this.addSignal(batch, offer));
     this.entered = true;
@@ -119,9 +120,8 @@ export class FirestoreChannel implements SignalChannel {
   report(state: Participant['state']) {
     this.state = state;
     if (this.entered) {
-      const joinedAt = this.joinedAt();
       const fields = {state, instance: this.self.instance, seenAt: serverTimestamp()};
-      unawaited(updateDoc(this.ownRecord(), joinedAt ? {...fields, joinedAt} : fields));
+      unawaited(updateDoc(this.ownRecord(), {...fields, ...this.stampIfFirstJoin()}));
     }
   }
 
@@ -134,9 +134,12 @@ export class FirestoreChannel implements SignalChannel {
     }
   }
 
-  private joinedAt() {
-    const earlier = this.scene && participantIn(this.scene, this.self.userId)?.joinedAt;
-    return earlier ?? (this.state === 'joined' ? serverTimestamp() : undefined);
+  private firstJoinedAt() {
+    return (this.scene && participantIn(this.scene, this.self.userId)?.joinedAt) ?? null;
+  }
+
+  private stampIfFirstJoin() {
+    return this.state === 'joined' && !this.firstJoinedAt() && {joinedAt: serverTimestamp()};
   }
 
   private peers() {
