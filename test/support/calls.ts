@@ -73,6 +73,7 @@ export const holdsNothing = phone =>
 
 /** Their participant document, once the phone's last write to it has landed. */
 export async function joinedRowOf({id}, teamId) {
+  await expect.poll(() => liveCallIn(teamId)).not.toBeNull();
   const row = admin.doc(`callSessions/${await liveCallIn(teamId)}/participants/${id}`);
   await expect.poll(async () => (await row.get()).get('state')).toBe('joined');
   return row;
