@@ -29,25 +29,31 @@ const parts: Record<string, (options: string[]) => Promise<unknown>> = {
   types: () => Promise.all(['.', 'functions', 'dev'].map(folder => runTool('tsc', '-p', folder))),
   unit: options => inJest('unit', options),
   demo: () => runCommand('demo', '--check'),
-  rules: onBackend('rules'),
-  functions: onBackend('functions'),
-  acceptance: inBrowser('whole-database', 'acceptance'),
-  flows: inBrowser('flows'),
   calls: inBrowser('calls', 'full-house'),
   screens: async options => {
     rmSync('out/screens', {recursive: true, force: true});
     await inBrowser('showcase', 'screens')(options);
     await runTool('tsx', 'test/screens/contactSheets.ts');
   },
+  rules: onBackend('rules'),
+  functions: onBackend('functions'),
+  acceptance: inBrowser('whole-database', 'acceptance'),
+  flows: inBrowser('flows'),
   bundle: () => runCommand('bundle'),
 };
 
-/** Each part gets servers of its own: the Firestore emulator slows as closed listeners pile up. */
+// The Firestore emulator slows as closed listeners pile up, so these get servers of their own.
+// Like the demo, they must come before the parts that share one set.
+const RUN_ALONE = ['calls', 'screens'];
+
 async function runEveryPart() {
   const failed: string[] = [];
-  for (const name of Object.keys(parts)) {
+  for (const [name, part] of Object.entries(parts)) {
     const start = Date.now();
-    await runCommand('test', name).catch(() => failed.push(name));
+    await (RUN_ALONE.includes(name) ? runCommand('test', name) : part([])).catch(error => {
+      console.error(error.message);
+      failed.push(name);
+    });
     console.log(
       `${failed.includes(name) ? '✘' : '✔'} ${name} (${Math.round((Date.now() - start) / 1000)} s)\n`,
     );
