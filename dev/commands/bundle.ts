@@ -1,4 +1,5 @@
 import {mkdirSync, readFileSync, statSync} from 'node:fs';
+import {availableParallelism} from 'node:os';
 import {relative} from 'node:path';
 import {PROJECT_ID} from '../emulatorSettings';
 import logins from '../logins.json';
@@ -38,6 +39,8 @@ command(async () => {
       `--platform=${platform}`,
       '--dev=false',
       '--minify=false',
+      // On two cores Metro would use only one.
+      `--max-workers=${Math.min(4, availableParallelism())}`,
       '--entry-file=index.js',
       `--bundle-output=${bundle}`,
       `--sourcemap-output=${bundle}.map`,
