@@ -1,6 +1,7 @@
 import {initializeApp} from 'firebase-admin/app';
 import {
   getFirestore,
+  GrpcStatus,
   type DocumentReference,
   type Query,
   type Transaction,
@@ -51,9 +52,15 @@ export const eventsOf = (conversationId: string) =>
 export const participantsOf = (callId: string) =>
   recordsAt<Participant>(`callSessions/${callId}/participants`);
 
+// The SDK resends a query whose transaction lost a lock, and takes the answer to that as final.
+function asAborted(error: Error): never {
+  const lostItsLock = error.message.includes('Transaction is invalid or closed');
+  throw lostItsLock ? Object.assign(error, {code: GrpcStatus.ABORTED}) : error;
+}
+
 // A whole family may race for one seat, so allow more tries than the default five.
 export const inTransaction = <T>(work: (tx: Transaction) => Promise<T>) =>
-  db.runTransaction(work, {maxAttempts: 10});
+  db.runTransaction(tx => work(tx).catch(asAborted), {maxAttempts: 10});
 
 export const readOne = async <T>(tx: Transaction, ref: DocumentReference<T>) =>
   (await tx.get(ref)).data();

@@ -1,8 +1,12 @@
+import {firestoreEmulator, PROJECT_ID, urlOf} from '../../dev/emulatorSettings';
 import {addPatient, invite, TIME_ZONE} from '../../dev/seed/teams';
 import {stored, storedIn} from '../support/admin';
 import {runHere} from '../support/inProcess';
 import {newTeam, newTherapist} from '../support/people';
 import {outcomeOf} from '../support/refusals';
+// After the support files, which point the Admin SDK at the emulator.
+import {inTransaction, readOne, teams} from '../../functions/src/database';
+import {readOpenInvites} from '../../functions/src/teams/invites';
 
 const racers = [];
 beforeAll(async () => {
@@ -59,4 +63,28 @@ test('four people who press Call at once get one call', async () => {
     Object.values(people).map(person => runHere(person, 'startCall', {conversationId: teamId})),
   );
   expect(new Set(replies.map(({callId}) => callId)).size).toBe(1);
+});
+
+/** Does what the database does to the loser of a race for a lock. */
+const abort = async tx =>
+  fetch(
+    `${urlOf(firestoreEmulator)}/v1/projects/${PROJECT_ID}/databases/(default)/documents:rollback`,
+    {
+      method: 'POST',
+      headers: {Authorization: 'Bearer owner'},
+      body: JSON.stringify({transaction: (await tx._transactionIdPromise).toString('base64')}),
+    },
+  );
+
+test('a transaction that the database closes before its query is run again', async () => {
+  const {teamId} = await addPatient(await newTherapist(), 'Martin');
+  let tries = 0;
+  const open = await inTransaction(async tx => {
+    await readOne(tx, teams.doc(teamId));
+    if (++tries === 1) {
+      await abort(tx);
+    }
+    return readOpenInvites(tx, teamId);
+  });
+  expect([tries, open.length]).toEqual([2, 1]);
 });
