@@ -12,7 +12,7 @@ import exifr from 'exifr';
 import {CHUNK_BYTES} from '@rallykin/core';
 import {LocalFileMedia} from '../../dev/loopback/LocalFileMedia';
 import {PLAIN_FOLDER, sealedFolderOf} from '../../src/services/files/disk';
-import {eraseLocation} from '../../src/services/files/eraseLocation';
+import {erasePhotoLocation} from '../../src/services/files/photoLocation';
 import {FileVault} from '../../src/services/files/FileVault';
 import {root} from '../support/nodeDisk';
 
@@ -132,7 +132,53 @@ test.each(['II', 'MM'])(
     expect(tags.Orientation).toBe(6);
     expect(arrived.subarray(-2000).equals(photo.subarray(-2000))).toBe(true);
     for (let length = 0; length < 400; length++) {
-      expect(() => eraseLocation(Uint8Array.from(photo.subarray(0, length)))).not.toThrow();
+      expect(() => erasePhotoLocation(Uint8Array.from(photo.subarray(0, length)))).not.toThrow();
     }
   },
 );
+
+function box(type, ...contents) {
+  const whole = Buffer.concat(['size', type, ...contents].map(part => Buffer.from(part, 'latin1')));
+  whole.writeUInt32BE(whole.length);
+  return whole;
+}
+
+const PLACE = '+51.5007-000.1246+012.000/';
+const NOWHERE = '+00.0000-000.0000+000.000/';
+
+test.each([
+  ['android.mov', text => text.replace(PLACE, NOWHERE)],
+  ['apple.mov', text => text.replace(PLACE, NOWHERE)],
+  ['3gpp.mp4', text => text.replace(/(?<=loci).*/s, place => '\0'.repeat(place.length))],
+])(
+  'a video like %s loses its location and nothing else, wherever a chunk ends',
+  async (name, blanked) => {
+    const video = readFileSync(`test/support/fixtures/located-${name}`);
+    for (let overhang = 0; overhang < 200; overhang += 3) {
+      const padding = box('free', Buffer.alloc(CHUNK_BYTES + overhang - video.length - 8));
+      const arrived = await received(await sent(Buffer.concat([padding, video])));
+      expect(arrived.subarray(padding.length).equals(video)).toBe(false);
+      expect(arrived.toString('latin1', padding.length)).toBe(blanked(video.toString('latin1')));
+    }
+  },
+);
+
+test('a location is found past a 64-bit size, a closed list and an unversioned "meta", and in XMP', async () => {
+  const video = (place, xmp) =>
+    Buffer.concat([
+      Buffer.from('\0\0\0\x01mdat\0\0\0\0\0\0\0\x14film'),
+      box(
+        'moov',
+        box('udta', box('XMP_', xmp), '\0\0\0\0'),
+        box(
+          'meta',
+          box('hdlr'),
+          box('ilst', box('\0\0\0\x01', box('data', '\0\0\0\x01GB\0\0', place))),
+        ),
+      ),
+    ]);
+  const xmp = '<x:xmpmeta>51,30.04N</x:xmpmeta>';
+  expect(await received(await sent(video(PLACE, xmp)))).toEqual(
+    video(NOWHERE, ' '.repeat(xmp.length)),
+  );
+});

@@ -1,13 +1,21 @@
 import nacl from 'tweetnacl';
-import {CHUNK_BYTES, chunkCount, extensionFor, type FileSecret} from '@rallykin/core';
+import {
+  CHUNK_BYTES,
+  chunkCount,
+  extensionFor,
+  kindOf,
+  type FileSecret,
+  type Mime,
+} from '@rallykin/core';
 import type {MediaStore} from '../../types/media';
 import {fromJsonBytes, toBase64, toJsonBytes} from '../../utils/bytes';
 import {ownedId} from '../../utils/ids';
 import {PlainProblem, Refusal, withDeadline} from '../backend/problems';
 import {chunkCipher} from './chunkCipher';
 import * as disk from './disk';
-import {eraseLocation} from './eraseLocation';
+import {erasePhotoLocation} from './photoLocation';
 import type {PickedFile} from './pickFile';
+import {BOX_GLIMPSE_BYTES, videoLocationEraser} from './videoLocation';
 
 export interface Watcher {
   /** From 0 to 1. */
@@ -39,6 +47,13 @@ async function inSteps(
   }
 }
 
+function locationEraserFor(mime: Mime) {
+  if (kindOf(mime) === 'video') {
+    return videoLocationEraser();
+  }
+  return /^image\/(jpeg|hei)/.test(mime) ? erasePhotoLocation : null;
+}
+
 /** One account's files. Their ciphertext stays on the phone, to resume from and to open offline. */
 export class FileVault {
   private readonly folder: string;
@@ -55,17 +70,17 @@ export class FileVault {
     const file = {...facts, storageKey: ownedId(this.userId), key: toBase64(nacl.randomBytes(32))};
     try {
       const cipher = await chunkCipher(file);
+      const eraseLocation = locationEraserFor(file.mime);
       await inSteps(file, watcher, async ([index = 0]) => {
         const start = index * CHUNK_BYTES;
-        const end = Math.min(start + CHUNK_BYTES, file.sizeBytes);
+        const end = Math.min(start + CHUNK_BYTES + BOX_GLIMPSE_BYTES, file.sizeBytes);
         const plain = await disk.readRange(path, start, end);
         if (plain.length !== end - start) {
           throw new PlainProblem('That file could not be read. Choose it again.');
         }
-        if (/^image\/(jpeg|hei)/.test(file.mime)) {
-          eraseLocation(plain);
-        }
-        await disk.writeBytes(this.pathOf(file, index), await cipher.seal(plain, index));
+        eraseLocation?.(plain, start);
+        const sealed = await cipher.seal(plain.slice(0, CHUNK_BYTES), index);
+        await disk.writeBytes(this.pathOf(file, index), sealed);
       });
       return file;
     } catch (error) {

@@ -38,7 +38,7 @@ function eraseGpsDirectory(tiff: Uint8Array, littleEndian: boolean) {
  * Blanks a JPEG's or HEIC's GPS and XMP data in place, and keeps its orientation. The picker drops
  * them as it re-encodes a photo, but hands back the original when it cannot.
  */
-export function eraseLocation(bytes: Uint8Array) {
+export function erasePhotoLocation(bytes: Uint8Array) {
   positionsOf('Exif\0\0II*\0', bytes).forEach(at =>
     eraseGpsDirectory(bytes.subarray(at + 6), true),
   );
