@@ -1,9 +1,9 @@
 import {useEffect, useRef} from 'react';
+import {takingTurns, unawaited} from '@rallykin/core';
 import {unsentFiles} from '../services/account/account';
 import {forwardAfterChanges} from '../services/files/keyRounds';
 import {startDeliveries} from '../services/offline/courier';
 import {liveTeams} from '../services/teams/teams';
-import {takingTurns, unawaited} from '../utils/inTurn';
 import {useAccount} from './Account';
 import {useLive, useOnline} from './hooks';
 import type {Rehab} from './Rehab';

@@ -8,6 +8,7 @@ export * from './dateOfBirth';
 export * from './days';
 export * from './disciplines';
 export * from './files';
+export * from './inTurn';
 export * from './journal';
 export * from './messages';
 export * from './notices';

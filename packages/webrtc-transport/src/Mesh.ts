@@ -1,4 +1,4 @@
-import {cleanUp, type IceSettings, type Stop} from '@rallykin/core';
+import {cleanUp, takingTurns, type IceSettings, type Stop} from '@rallykin/core';
 import type {Endpoint, PeerPresence} from '../../../src/types/call';
 import {PeerLink, type LinkOwner} from './PeerLink';
 import {signal} from './protocol';
@@ -10,7 +10,7 @@ export class Mesh {
   private readonly linksByUser = new Map<string, PeerLink>();
   private readonly stops: Stop[] = [];
   private peers: PeerPresence[] = [];
-  private lastEvent: Promise<unknown> = Promise.resolve();
+  private readonly queue = takingTurns();
   private ice?: IceSettings;
   private closed = false;
 
@@ -136,7 +136,7 @@ export class Mesh {
 
   /** Keeps events in order while each waits for relay credentials that are still good. */
   private inTurn(work: () => void | Promise<void>) {
-    const done = this.lastEvent.then(async () => {
+    return this.queue(async () => {
       this.ice = await this.owner.channel
         .iceSettings()
         .catch(error => this.ice ?? Promise.reject(error));
@@ -144,7 +144,5 @@ export class Mesh {
         await work();
       }
     });
-    this.lastEvent = done.catch(() => {});
-    return done;
   }
 }

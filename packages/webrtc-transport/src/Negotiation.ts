@@ -1,5 +1,5 @@
 import {RTCPeerConnection} from 'react-native-webrtc';
-import type {IceSettings} from '@rallykin/core';
+import {takingTurns, type IceSettings} from '@rallykin/core';
 import {CandidateBatches} from './CandidateBatches';
 import type {Description, Step} from './protocol';
 
@@ -24,7 +24,7 @@ export class Negotiation {
   private readonly candidates: CandidateBatches;
   private round = -1;
   private agreedRound = -1;
-  private lastStep: Promise<unknown> = Promise.resolve();
+  private readonly queue = takingTurns();
   private closed = false;
 
   constructor(
@@ -151,9 +151,10 @@ export class Negotiation {
   }
 
   private inTurn<T>(work: () => Promise<T>) {
-    const result = this.lastStep.then(() => this.stopIfClosed()).then(work);
-    this.lastStep = result.catch(() => {});
-    return result;
+    return this.queue(() => {
+      this.stopIfClosed();
+      return work();
+    });
   }
 
   // The connection's own state changes too late after close() to be asked.

@@ -1,11 +1,10 @@
 import {useEffect} from 'react';
-import {firstName, type Roster} from '@rallykin/core';
+import {firstName, unawaited, type Roster} from '@rallykin/core';
 import {Button, Callout, Problem} from '../../components';
 import {useAccount} from '../../context/Account';
 import {useAction, useLive, useStore} from '../../context/hooks';
 import {forwardToNewcomers} from '../../services/files/keyRounds';
 import {forwardKeys, keysOwed, liveTeamKeys} from '../../services/files/teamFiles';
-import {unawaited} from '../../utils/inTurn';
 
 function Request({roster, debt}: {roster: Roster; debt: ReturnType<typeof keysOwed>[number]}) {
   const account = useAccount();

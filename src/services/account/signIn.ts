@@ -6,8 +6,8 @@ import {
   signInWithEmailAndPassword,
   signOut as signOutOfFirebase,
 } from 'firebase/auth';
+import {unawaited} from '@rallykin/core';
 import type {SignUpPath} from '../../types/routes';
-import {unawaited} from '../../utils/inTurn';
 import {backend} from '../backend/firebase';
 import {Live} from '../backend/Live';
 import {requireNetwork} from '../backend/network';

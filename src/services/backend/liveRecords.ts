@@ -6,7 +6,7 @@ import {
   type DocumentReference,
   type Query,
 } from 'firebase/firestore';
-import {unawaited} from '../../utils/inTurn';
+import {unawaited} from '@rallykin/core';
 import {mirror, type MirrorPlace} from '../offline/mirror';
 import {recordsAt} from './firebase';
 import {Live, type Listen} from './Live';

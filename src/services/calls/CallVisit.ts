@@ -1,7 +1,6 @@
 import {v4 as uuid} from 'uuid';
-import {cleanUp, Store, type Stop} from '@rallykin/core';
+import {cleanUp, Store, takingTurns, unawaited, type Stop} from '@rallykin/core';
 import type {CallAdapter, CallTransport} from '../../types/call';
-import {takingTurns, unawaited} from '../../utils/inTurn';
 import {askServer} from '../backend/askServer';
 import {network, requireNetwork} from '../backend/network';
 import {PATIENCE_MS, PlainProblem, sentenceFor, UNREACHABLE, wasDenied} from '../backend/problems';

@@ -15,10 +15,10 @@ import {
   hasEntered,
   isPresent,
   PRESENCE_REFRESH_MS,
+  unawaited,
   type Participant,
 } from '@rallykin/core';
 import type {AddressedSignal, Endpoint, SignalChannel, SignalListener} from '../../types/call';
-import {unawaited} from '../../utils/inTurn';
 import {backend, recordsAt} from '../backend/firebase';
 import {wasDenied} from '../backend/problems';
 import {

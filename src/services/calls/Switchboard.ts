@@ -6,12 +6,12 @@ import {
   isRinging,
   Store,
   teamTitle,
+  unawaited,
   type CallSession,
   type Stop,
   type TeamMember,
 } from '@rallykin/core';
 import type {CallAdapter} from '../../types/call';
-import {unawaited} from '../../utils/inTurn';
 import {askServer} from '../backend/askServer';
 import {
   liveCallScene,

@@ -1,7 +1,7 @@
 import {Platform} from 'react-native';
 import notifee, {AndroidForegroundServiceType, AndroidImportance} from 'react-native-notify-kit';
+import {takingTurns} from '@rallykin/core';
 import type {Device} from '../../types/call';
-import {takingTurns} from '../../utils/inTurn';
 
 const serviceTypes = {
   camera: AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_CAMERA,

@@ -1,7 +1,6 @@
 import {serverTimestamp, setDoc, updateDoc} from 'firebase/firestore';
 import {v4 as uuid} from 'uuid';
-import type {CallSession, Participant, Roster} from '@rallykin/core';
-import {unawaited} from '../../utils/inTurn';
+import {unawaited, type CallSession, type Participant, type Roster} from '@rallykin/core';
 import {userRecord} from '../account/account';
 import {recordAt, recordsAt} from '../backend/firebase';
 import {Live} from '../backend/Live';

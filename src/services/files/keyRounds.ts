@@ -1,5 +1,4 @@
-import type {Team} from '@rallykin/core';
-import {takingTurns} from '../../utils/inTurn';
+import {takingTurns, type Team} from '@rallykin/core';
 import type {Account} from '../account/account';
 import {mirror} from '../offline/mirror';
 import {forwardKeys, keysOwed, readTeamKeys} from './teamFiles';

@@ -6,9 +6,8 @@ import {
 } from 'react-native-keychain';
 import nacl from 'tweetnacl';
 import {z} from 'zod';
-import {version} from '@rallykin/core';
+import {takingTurns, version} from '@rallykin/core';
 import {toBase64} from '../../utils/bytes';
-import {takingTurns} from '../../utils/inTurn';
 import {KeyPairs, type Secrets} from './KeyPairs';
 
 const storedKeyring = z.object({v: version, secrets: z.record(z.string(), z.string())});

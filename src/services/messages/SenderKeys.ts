@@ -1,6 +1,5 @@
 import {getDocFromServer} from 'firebase/firestore';
-import type {KeyEnvelope} from '@rallykin/core';
-import {unawaited} from '../../utils/inTurn';
+import {unawaited, type KeyEnvelope} from '@rallykin/core';
 import {recordAt} from '../backend/firebase';
 import {wasDenied} from '../backend/problems';
 import {openEnvelope, type KeyOwner} from '../keys/envelopes';

@@ -1,6 +1,5 @@
 import {limit, orderBy, query, setDoc} from 'firebase/firestore';
-import type {Conversation, ReadMarks, TeamMember} from '@rallykin/core';
-import {unawaited} from '../../utils/inTurn';
+import {unawaited, type Conversation, type ReadMarks, type TeamMember} from '@rallykin/core';
 import {askServer} from '../backend/askServer';
 import {recordAt} from '../backend/firebase';
 import {liveMemberRecord, liveRecord, liveRecords, recordsListing} from '../backend/liveRecords';

@@ -1,5 +1,4 @@
-import {Store, type Attachment, type Stop} from '@rallykin/core';
-import {takingTurns, unawaited} from '../../utils/inTurn';
+import {Store, takingTurns, unawaited, type Attachment, type Stop} from '@rallykin/core';
 import {Refusal, sentenceFor} from '../backend/problems';
 import type {Watcher} from '../files/FileVault';
 

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {takingTurns} from '../../utils/inTurn';
+import {takingTurns} from '@rallykin/core';
 
 /** A team's id, "own", or "lists" for those that span teams; and a name within it. */
 export type MirrorPlace = [scope: string, name: string];

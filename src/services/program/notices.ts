@@ -1,6 +1,5 @@
 import {limit, orderBy, query, updateDoc, where} from 'firebase/firestore';
-import type {Notice} from '@rallykin/core';
-import {unawaited} from '../../utils/inTurn';
+import {unawaited, type Notice} from '@rallykin/core';
 import {recordAt, recordsAt} from '../backend/firebase';
 import {hopefulRecords} from '../backend/liveRecords';
 
