@@ -145,3 +145,5 @@ export const plainFilesOn = async phone =>
   (await phone.page.evaluate('device.parts.filePaths()')).filter(path =>
     path.startsWith('/caches'),
   );
+
+export const storageOn = phone => phone.page.evaluate(() => JSON.stringify(localStorage));

@@ -6,7 +6,7 @@ import {useAccount} from '../../context/Account';
 import {useCheckedForm} from './useCheckedForm';
 
 /**
- * A checked form that brings back what was typed if the person goes Back and returns. `save` gets
+ * A checked form that brings back what was typed, after Back or a restart of the app. `save` gets
  * the same `attemptId` until it succeeds, so that saving again after a lost reply adds nothing twice.
  */
 export function useDraftedForm<Typed extends FieldValues, Clean>(
@@ -20,8 +20,8 @@ export function useDraftedForm<Typed extends FieldValues, Clean>(
     schema,
     {...defaultValues, ...drafts.get(name)?.values},
     async clean => {
-      const {values, attemptId = uuid()} = drafts.get(name) ?? {};
-      drafts.set(name, {values, attemptId});
+      const attemptId = drafts.get(name)?.attemptId ?? uuid();
+      drafts.amend(name, {attemptId});
       await save(clean, attemptId);
       drafts.delete(name);
     },
@@ -32,7 +32,7 @@ export function useDraftedForm<Typed extends FieldValues, Clean>(
       subscribe({
         formState: {values: true},
         callback: ({values, name: edited}) =>
-          edited && drafts.set(name, {...drafts.get(name), values}),
+          edited && drafts.amend(name, {values: {[edited]: values[edited]}}),
       }),
     [drafts, name, subscribe],
   );

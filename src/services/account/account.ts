@@ -1,8 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {serverTimestamp, updateDoc} from 'firebase/firestore';
-import type {RequestOf, TherapistProfile, User} from '@rallykin/core';
+import {unawaited, type RequestOf, type TherapistProfile, type User} from '@rallykin/core';
 import type {MediaStore} from '../../types/media';
-import {unawaited} from '../../utils/inTurn';
 import {askServer} from '../backend/askServer';
 import {recordAt} from '../backend/firebase';
 import {Live} from '../backend/Live';
@@ -12,6 +11,7 @@ import {PLAIN_FOLDER, remove, removePickerLeftovers} from '../files/disk';
 import {FileVault} from '../files/FileVault';
 import {Keyring} from '../keys/Keyring';
 import {PinnedKeys} from '../keys/PinnedKeys';
+import {Drafts} from '../offline/Drafts';
 import {mirror} from '../offline/mirror';
 import {Outbox} from '../offline/Outbox';
 import {chosenSignUpPath} from './signIn';
@@ -29,8 +29,7 @@ async function openOnThisPhone(userId: string, media: MediaStore) {
     remove(PLAIN_FOLDER),
     removePickerLeftovers(),
   ]);
-  /** What has been typed into forms and not saved, by form. */
-  const drafts = new Map<string, {values?: object; attemptId?: string}>();
+  const drafts = await Drafts.open(keyring);
   return {keyring, pins, outbox, signUpPath, drafts, vault: new FileVault(userId, media)};
 }
 

@@ -1,0 +1,48 @@
+import {unawaited, type Sealed} from '@rallykin/core';
+import type {KeyPairs} from '../keys/KeyPairs';
+import {mirror, type MirrorPlace} from './mirror';
+
+const PLACE: MirrorPlace = ['own', 'drafts'];
+const KEEP_MS = 7 * 24 * 3_600_000;
+
+interface Draft {
+  /** Only the fields that were edited, so that the rest follow the record. */
+  values?: object;
+  attemptId?: string;
+  editedAt: number;
+}
+
+/** What has been typed into forms and not saved. It is sealed, because it includes messages. */
+export class Drafts {
+  static async open(keyring: KeyPairs) {
+    const kept = await mirror.read<Sealed & {ownKey: string}>(PLACE);
+    const drafts = ((kept && keyring.unsealOwn(kept, kept.ownKey)) ?? []) as [string, Draft][];
+    const recent = drafts.filter(([, {editedAt}]) => Date.now() - editedAt < KEEP_MS);
+    return new Drafts(keyring, new Map(recent));
+  }
+
+  private constructor(
+    private readonly keyring: KeyPairs,
+    private readonly byForm: Map<string, Draft>,
+  ) {}
+
+  get = (form: string) => this.byForm.get(form);
+
+  amend(form: string, {values, ...rest}: Omit<Draft, 'editedAt'>) {
+    const draft = this.get(form);
+    const editedAt = Date.now();
+    this.byForm.set(form, {...draft, ...rest, values: {...draft?.values, ...values}, editedAt});
+    this.save();
+  }
+
+  delete(form: string) {
+    this.byForm.delete(form);
+    this.save();
+  }
+
+  private save() {
+    const ownKey = Object.keys(this.keyring.get()).pop()!;
+    const sealed = this.byForm.size > 0 && this.keyring.sealOwn([...this.byForm], ownKey);
+    unawaited(mirror.write(PLACE, sealed ? {v: 1, ownKey, ...sealed} : null));
+  }
+}
