@@ -36,6 +36,10 @@ export function useClock() {
 /** A patient's program and journal, with this phone's unsent logs and entries already in them. */
 export interface Rehab extends Roster {
   today: string;
+  /** The journal's: today, or the day that the patient left. */
+  lastDay: string;
+  /** Days before this one are still on their way. */
+  knownFrom: string;
   joinedOn: string | null;
   items: ProgramItem[];
   logs: ExerciseLog[];
@@ -50,13 +54,14 @@ export function useRehab(teamId: string): Loadable<Rehab> {
   const now = useClock();
   const timeZone = roster.value && zoneOf(roster.value.team);
   const today = useMemo(() => timeZone && dayAt(now, timeZone), [now, timeZone]);
-  const journal = useLive(today ? liveJournal(teamId, today) : null);
+  const lastDay = roster.value?.team.status === 'archived' ? roster.value.team.endedOn : today;
+  const journal = useLive(lastDay ? liveJournal(teamId, lastDay) : null);
   const kept = useLastValue(journal);
   const unsentLogs = useUnsent<ExerciseLog>('log');
   const unsentEntries = useUnsent<JournalEntry>('entry');
 
   const value = useMemo(() => {
-    if (!roster.value || !today || !kept) {
+    if (!roster.value || !today || !lastDay || !kept) {
       return undefined;
     }
     const withUnsent = <T extends ExerciseLog | JournalEntry>(stored: T[], jobs: {content: T}[]) =>
@@ -64,17 +69,19 @@ export function useRehab(teamId: string): Loadable<Rehab> {
         ...stored,
         ...jobs.map(job => job.content).filter(one => one.teamId === teamId),
       ]);
-    const logs = withUnsent(kept.logs, unsentLogs);
+    const logs = withUnsent(kept.logs.records, unsentLogs);
     return {
       ...roster.value,
       today,
+      lastDay,
+      knownFrom: [kept.logs.firstDay, kept.entries.firstDay].sort()[1]!,
       joinedOn: joinedDay(roster.value.team),
       items: [...kept.items].sort(byTitle),
       logs,
-      entries: withUnsent(kept.entries, unsentEntries),
+      entries: withUnsent(kept.entries.records, unsentEntries),
       done: doneDaysIn(logs),
     };
-  }, [roster.value, today, kept, unsentLogs, unsentEntries, teamId]);
+  }, [roster.value, today, lastDay, kept, unsentLogs, unsentEntries, teamId]);
 
   return {...(roster.error ? roster : journal), value};
 }

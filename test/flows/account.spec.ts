@@ -1,13 +1,20 @@
 import {confirmPasswordReset} from 'firebase/auth';
+import {addDays, dayInWords} from '@rallykin/core';
 import {authEmulator, PROJECT_ID, urlOf} from '../../dev/emulatorSettings';
 import {randomLogin} from '../../dev/seed/Person';
 import {admin, stored, storedIn} from '../support/admin';
-import {goOffline, goOnline, markDone, openTeamChat, registerAs, signIn} from '../support/journeys';
+import {
+  goOffline,
+  goOnline,
+  markDone,
+  openTeamChat,
+  registerAs,
+  signIn,
+  storageOn,
+} from '../support/journeys';
 import {newTeam} from '../support/people';
 import {expect, sees, test} from '../support/phones';
-import {prescribed} from '../support/program';
-
-const storageOn = phone => phone.page.evaluate(() => JSON.stringify(localStorage));
+import {noonOn, prescribed, today} from '../support/program';
 
 test('a wrong password and no network show inline and keep the form; a reset lets one in', async ({
   phoneOf,
@@ -142,6 +149,12 @@ test('each kind of account can be deleted, and a therapist then reads "Patient l
   await anita.tap('Back');
   await openTeamChat(anita);
   await sees(anita, 'Peter O’Neill left the team', 'These messages can only be read');
+
+  // Long after, the team is fetched only when asked for, and its last 90 days are still there.
+  await anita.page.clock.setSystemTime(noonOn(addDays(today(), 200)));
+  await anita.start();
+  await anita.tap('Show 1 earlier patient', /^Martin O’Neill.*Patient left/, 'Journal');
+  await sees(anita, 'Pain 4', `Patient left on ${dayInWords(today())}`);
   await anita.tap('Back');
   await deleteAccount(anita, team.anita);
 });

@@ -1,5 +1,5 @@
 import {FieldPath, FieldValue, type Transaction} from 'firebase-admin/firestore';
-import type {Announcement, Conversation, Seat, Team} from '@rallykin/core';
+import {dayAt, type Announcement, type Conversation, type Seat, type Team} from '@rallykin/core';
 import {copiedFields, type Account} from '../accounts/readAccount';
 import {announce, setMembers} from '../conversations/records';
 import {change, conversations, memberRow, readAll, teams, teamSummaries, users} from '../database';
@@ -10,8 +10,14 @@ export const nextEpoch = ({epoch}: Team) => ({epoch: epoch + 1, epochAt: Date.no
 
 function setTeamMembers(tx: Transaction, team: Team, memberIds: string[]) {
   tx.set(teams.doc(team.id), {...team, memberIds, ...nextEpoch(team)});
-  change(tx, teamSummaries.doc(team.id), {memberIds});
+  // No list shows a closed team's figures, so its summary drops out of everyone's query.
+  change(tx, teamSummaries.doc(team.id), {memberIds: team.status === 'active' ? memberIds : []});
 }
+
+const archived = (team: Team): Team =>
+  team.status === 'archived'
+    ? team
+    : {...team, status: 'archived', endedOn: dayAt(Date.now(), team.timeZone)};
 
 /** Writes everything that gives a person access to a team. */
 export function seatMember(
@@ -70,7 +76,7 @@ export async function unseat(
       : readItemsOf(tx, team.id, news.userId),
   ]);
 
-  setTeamMembers(tx, closes ? {...team, status: 'archived'} : team, staying(team.memberIds));
+  setTeamMembers(tx, closes ? archived(team) : team, staying(team.memberIds));
   for (const userId of going) {
     change(tx, memberRow(team.id, userId), {status: 'removed'});
     tx.update(users.doc(userId), new FieldPath('seats', team.id), FieldValue.delete());

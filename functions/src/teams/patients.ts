@@ -1,4 +1,4 @@
-import {seatRefusal, teamZone, type Seat, type Team} from '@rallykin/core';
+import {NOT_ENDED, seatRefusal, teamZone, type Seat, type Team} from '@rallykin/core';
 import {readAccount} from '../accounts/readAccount';
 import {callable, refuse, refuseIf} from '../callable';
 import {emptyConversation} from '../conversations/records';
@@ -32,6 +32,7 @@ export const addPatient = callable('addPatient', ({teamId, timeZone, ...details}
       patientUserId: null,
       patientJoinedAt: null,
       status: 'active',
+      endedOn: NOT_ENDED,
       memberIds: [],
       epoch: 0,
       epochAt: Date.now(),

@@ -4,7 +4,7 @@ import {dateOfBirth} from './dateOfBirth';
 import {isKnownZone, offsetOf} from './days';
 import {discipline, disciplineFacts} from './disciplines';
 import {inviteCode} from './codes';
-import {instant, recordId, version} from './records';
+import {calendarDay, instant, recordId, version} from './records';
 import {firstName, personName, textLine} from './text';
 
 export const INVITE_LIFETIME_MS = 7 * 24 * 3_600_000;
@@ -33,6 +33,8 @@ export const team = z.object({
   /** Such as "+02:00", for a phone too old to know the zone's name. */
   utcOffset: z.string(),
   status: z.enum(['active', 'archived']),
+  /** The day that it was archived, or NOT_ENDED. */
+  endedOn: calendarDay,
   memberIds: z.array(recordId),
   /** Rises whenever the members or their keys change. */
   epoch: z.int(),

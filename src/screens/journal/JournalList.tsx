@@ -4,89 +4,36 @@ import {
   changeDays,
   chartSeries,
   daysEnding,
-  disciplineFacts,
-  DISCIPLINES,
   PERIODS,
   type Discipline,
 } from '@rallykin/core';
-import {
-  Button,
-  Card,
-  ChoiceRow,
-  Dialog,
-  EmptyBox,
-  Heading,
-  ListScreen,
-  NotLoaded,
-  Segments,
-} from '../../components';
+import {Card, EmptyBox, Heading, ListScreen, NotLoaded, Segments} from '../../components';
 import {useAccount} from '../../context/Account';
 import type {Loadable} from '../../context/hooks';
 import type {Rehab} from '../../context/Rehab';
 import {DayDialog} from './DayDialog';
+import {DisciplineFilter} from './DisciplineFilter';
 import {JournalCard} from './JournalCards';
 import {AdherenceCard, LinesCard} from './ProgressCharts';
 
 function progressOver(rehab: Rehab, length: number, discipline: Discipline | null) {
-  const days = daysEnding(rehab.today, length);
+  const days = daysEnding(rehab.lastDay, length);
+  if (days[0]! < rehab.knownFrom) {
+    return undefined;
+  }
   const items = rehab.items.filter(item => !discipline || item.discipline === discipline);
   const logs = rehab.logs.filter(
     log => !discipline || items.some(({id}) => id === log.programItemId),
   );
   return {
     days,
-    adherence: adherence(items, rehab.done, {...rehab, length}),
+    adherence: adherence(items, rehab.done, {...rehab, today: rehab.lastDay, length}),
     series: chartSeries(days, logs, rehab.entries),
     changes: changeDays(items),
     records: [...logs, ...(discipline ? [] : rehab.entries)]
       .filter(({date, undone}) => date >= days[0]! && !undone)
       .sort((a, b) => Date.parse(b.date) - Date.parse(a.date) || b.createdAt - a.createdAt),
   };
-}
-
-const disciplineLabel = (discipline: Discipline | null) =>
-  discipline ? disciplineFacts[discipline].label : 'All disciplines';
-
-interface FilterProps {
-  rehab: Rehab;
-  value: Discipline | null;
-  onChange(discipline: Discipline | null): void;
-}
-
-function DisciplineFilter({rehab, value, onChange}: FilterProps) {
-  const [choosing, setChoosing] = useState(false);
-  const prescribing = DISCIPLINES.filter(discipline =>
-    rehab.items.some(item => item.discipline === discipline),
-  );
-  const choose = (discipline: Discipline | null) => {
-    onChange(discipline);
-    setChoosing(false);
-  };
-  return (
-    prescribing.length > 1 && (
-      <>
-        <Button
-          label={disciplineLabel(value)}
-          name={`Showing: ${disciplineLabel(value)}`}
-          icon="funnel"
-          kind="outlined"
-          onPress={() => setChoosing(true)}
-        />
-        {choosing && (
-          <Dialog title="Show the logs of" onClose={() => setChoosing(false)}>
-            {[null, ...prescribing].map(discipline => (
-              <ChoiceRow
-                key={discipline}
-                title={disciplineLabel(discipline)}
-                chosen={discipline === value}
-                onChoose={() => choose(discipline)}
-              />
-            ))}
-          </Dialog>
-        )}
-      </>
-    )
-  );
 }
 
 interface Props {
@@ -112,10 +59,20 @@ export function JournalList({header, rehab: {value: rehab, ...loading}, children
     initialNumToRender: 2,
     items: progress?.records ?? [],
   } as const;
+  const period = (
+    <Segments<number>
+      label="Period"
+      options={PERIODS}
+      labelOf={count => `${count} days`}
+      value={length}
+      onChange={setLength}
+    />
+  );
   if (!rehab || !progress) {
     return (
       <ListScreen {...list} rowFor={() => null}>
         {children}
+        {rehab && <Card>{period}</Card>}
         <NotLoaded {...loading} />
       </ListScreen>
     );
@@ -132,13 +89,7 @@ export function JournalList({header, rehab: {value: rehab, ...loading}, children
         adherence={progress.adherence}
         hasJoined={rehab.joinedOn !== null}
         forTherapist={forTherapist}>
-        <Segments<number>
-          label="Period"
-          options={PERIODS}
-          labelOf={count => `${count} days`}
-          value={length}
-          onChange={setLength}
-        />
+        {period}
         {forTherapist && (
           <DisciplineFilter rehab={rehab} value={discipline} onChange={setDiscipline} />
         )}

@@ -1,6 +1,6 @@
-import {useMemo, useState} from 'react';
+import {useState} from 'react';
 import {useNavigation} from '@react-navigation/native';
-import {dayAt, foldForSearch, matchesSearch, zoneOf, type Team} from '@rallykin/core';
+import {counted, matchesSearch} from '@rallykin/core';
 import {
   Button,
   Card,
@@ -16,52 +16,19 @@ import {
 } from '../../components';
 import {useAccount} from '../../context/Account';
 import {useLive} from '../../context/hooks';
-import {useClock} from '../../context/Rehab';
 import {useCurrentTeam} from '../../context/Team';
 import {liveTherapistProfile} from '../../services/account/account';
-import {liveSummaries, liveTeams} from '../../services/teams/teams';
 import {OpenCallCards} from '../call/OpenCallCards';
 import {HomeBar} from '../team/HomeBar';
 import {PatientCard} from './PatientCard';
-
-/** By name, with those who have left at the end. */
-const inListOrder = (teams: Team[]) =>
-  teams
-    .map(team => ({team, place: `${team.status} ${foldForSearch(team.patientName)}`}))
-    .sort((a, b) => (a.place < b.place ? -1 : 1))
-    .map(({team}) => team);
-
-function useCaseload() {
-  const {id, seats} = useAccount().user;
-  const now = useClock();
-  const teams = useLive(liveTeams(id));
-  // Firestore answers its queries together, so asking for these first would hold back the names.
-  const allSummaries = useLive(teams.value ? liveSummaries(id) : null).value;
-  const caseload = useMemo(
-    () =>
-      teams.value && inListOrder(teams.value.filter(team => seats[team.id]?.role === 'therapist')),
-    [teams.value, seats],
-  );
-  const summaries = useMemo(
-    () => new Map(allSummaries?.map(summary => [summary.id, summary])),
-    [allSummaries],
-  );
-  const loggedToday = useMemo(() => {
-    const zones = [...new Set(caseload?.map(zoneOf))];
-    const todays = new Map(zones.map(zone => [zone, dayAt(now, zone)]));
-    return caseload?.filter(
-      team => summaries.get(team.id)?.lastJournalDay === todays.get(zoneOf(team)),
-    ).length;
-  }, [caseload, summaries, now]);
-  return {teams, caseload, summaries, loggedToday: allSummaries && loggedToday, now};
-}
+import {useCaseload} from './useCaseload';
 
 export function Patients() {
   const navigation = useNavigation();
   const {user} = useAccount();
   const {personalTeamIds} = useCurrentTeam();
   const profile = useLive(liveTherapistProfile(user.id)).value;
-  const {teams, caseload, summaries, loggedToday, now} = useCaseload();
+  const {teams, caseload, summaries, loggedToday, now, earlier} = useCaseload();
   const [search, setSearch] = useState('');
   const shown = caseload?.filter(team => !search || matchesSearch(team.patientName, search)) ?? [];
   const activeCount = caseload?.filter(({status}) => status === 'active').length;
@@ -81,6 +48,17 @@ export function Patients() {
         </HeroPanel>
       }
       items={shown}
+      actions={
+        earlier.count > 0 && (
+          <Button
+            label={`Show ${counted(earlier.count, 'earlier patient')}`}
+            icon="archive"
+            kind="onBrandOutlined"
+            busy={earlier.busy}
+            onPress={earlier.show}
+          />
+        )
+      }
       rowFor={team => <PatientCard team={team} summary={summaries.get(team.id)} now={now} />}>
       <OpenCallCards />
       {personalTeamIds.length > 0 && (

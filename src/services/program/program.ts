@@ -21,13 +21,13 @@ const allItems = () => recordsAt<ProgramItem>('programItems');
 const itemRecord = (id: string) => recordAt<ProgramItem>(`programItems/${id}`);
 
 /** Current items, and those removed recently enough to appear in the journal. */
-export const liveItems = (teamId: string, today: string) =>
+export const liveItems = (teamId: string, lastDay: string) =>
   liveRecords(
-    `items/${teamId}/${today}`,
+    `items/${teamId}/${lastDay}`,
     query(
       allItems(),
       where('teamId', '==', teamId),
-      where('endedOn', '>', addDays(today, -JOURNAL_DAYS)),
+      where('endedOn', '>', addDays(lastDay, -JOURNAL_DAYS)),
     ),
     [teamId, 'items'],
   );

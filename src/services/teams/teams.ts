@@ -1,5 +1,12 @@
 import {getDocFromServer, query, where} from 'firebase/firestore';
-import type {RequestOf, Roster, Team, TeamMember, TeamSummary} from '@rallykin/core';
+import {
+  addDays,
+  type RequestOf,
+  type Roster,
+  type Team,
+  type TeamMember,
+  type TeamSummary,
+} from '@rallykin/core';
 import {phoneTimeZone} from '../../utils/time';
 import {askServer} from '../backend/askServer';
 import {recordAt, recordsAt} from '../backend/firebase';
@@ -17,8 +24,17 @@ const activeMembers = (teamId: string) =>
     where('status', '==', 'active'),
   );
 
-export const liveTeams = (userId: string) =>
-  liveRecords(`teams of ${userId}`, recordsListing<Team>('teams', userId), ['lists', 'teams']);
+const DAYS_LISTED_AFTER_CLOSING = 30;
+
+/** Those that are open or closed lately, so that a long career costs no more than a short one. */
+export function liveTeams(userId: string) {
+  const since = addDays(new Date().toISOString().slice(0, 10), -DAYS_LISTED_AFTER_CLOSING);
+  const current = query(recordsListing<Team>('teams', userId), where('endedOn', '>=', since));
+  return liveRecords(`teams of ${userId}`, current, ['lists', 'teams']);
+}
+
+export const liveTeamsEver = (userId: string) =>
+  liveRecords(`every team of ${userId}`, recordsListing<Team>('teams', userId));
 
 export const liveSummaries = (userId: string) =>
   liveRecords(`summaries of ${userId}`, recordsListing<TeamSummary>('teamSummaries', userId), [
