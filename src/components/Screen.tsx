@@ -6,6 +6,7 @@ import {useOnline} from '../context/hooks';
 import {readableColumn, space, themedStyles, useLook, type ColorName} from '../theme';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
+import {PullToRefresh} from './PullToRefresh';
 import {Column, Row} from './Stack';
 
 interface FrameProps {
@@ -51,9 +52,10 @@ interface Props extends FrameProps {
   actions?: ReactNode;
   /** Keeps them in view under long content, where the screen is tall enough. */
   pinActions?: boolean;
+  pullsToRefresh?: boolean;
 }
 
-export function Screen({hero, actions, pinActions, children, ...frame}: Props) {
+export function Screen({hero, actions, pinActions, pullsToRefresh, children, ...frame}: Props) {
   const {height, fontScale} = useWindowDimensions();
   const isPinned = pinActions && height / fontScale > 560;
   const styles = useStyles();
@@ -61,6 +63,7 @@ export function Screen({hero, actions, pinActions, children, ...frame}: Props) {
     <ScreenFrame {...frame}>
       <KeyboardAwareScrollView
         bottomOffset={2 * space.xxl}
+        refreshControl={pullsToRefresh ? <PullToRefresh /> : undefined}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.scrolled}>
         {hero}
@@ -80,7 +83,7 @@ export function Screen({hero, actions, pinActions, children, ...frame}: Props) {
 
 interface ListProps<T>
   extends
-    Omit<Props, 'actions' | 'pinActions'>,
+    Omit<Props, 'pinActions' | 'pullsToRefresh'>,
     Pick<FlatListProps<T>, 'onEndReached' | 'initialNumToRender'> {
   items: T[];
   rowFor(item: T): ReactNode;
@@ -88,7 +91,8 @@ interface ListProps<T>
 
 /** A screen whose rows are drawn only as they come into view. Its children stand above them. */
 export function ListScreen<T extends {id: string}>(props: ListProps<T>) {
-  const {hero, items, rowFor, onEndReached, initialNumToRender, children, ...frame} = props;
+  const {hero, items, rowFor, actions, onEndReached, initialNumToRender, children, ...frame} =
+    props;
   const styles = useStyles();
   return (
     <ScreenFrame {...frame}>
@@ -106,6 +110,8 @@ export function ListScreen<T extends {id: string}>(props: ListProps<T>) {
           </>
         }
         renderItem={({item}) => <View style={styles.listRow}>{rowFor(item)}</View>}
+        ListFooterComponent={actions ? <Column style={styles.listRow}>{actions}</Column> : null}
+        refreshControl={<PullToRefresh />}
       />
     </ScreenFrame>
   );

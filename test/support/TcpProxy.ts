@@ -29,6 +29,11 @@ export class TcpProxy {
     this.held = null;
   }
 
+  /** As when a router forgets them: nothing more arrives, and nobody is told. */
+  deafenOpenConnections() {
+    this.sockets.forEach(socket => socket.removeAllListeners('data'));
+  }
+
   close() {
     this.server.close();
     this.sockets.forEach(socket => socket.destroy());

@@ -1,5 +1,6 @@
-import {useSyncExternalStore} from 'react';
+import {useEffect, useSyncExternalStore} from 'react';
 import * as web from 'react-native-web';
+import type {Stop} from '@rallykin/core';
 import {device, logged} from '../device';
 import {useObjectUrl} from './files/viewers';
 import {inCallManagerModule} from './inCallManager';
@@ -77,6 +78,11 @@ export const TextInput = (props: web.TextInputProps) => (
 
 export function Image({source, ...image}: web.ImageProps) {
   return <web.Image {...image} source={{uri: useObjectUrl((source as {uri: string}).uri)}} />;
+}
+
+export function RefreshControl({onRefresh, ...control}: web.RefreshControlProps) {
+  useEffect((): Stop => device.events.addListener('pull', onRefresh!).remove, [onRefresh]);
+  return <web.RefreshControl {...control} />;
 }
 
 export const useWindowDimensions = () => ({

@@ -64,7 +64,11 @@ export function PatientDetail({route}: RouteProps<'PatientDetail'>) {
     <>
       <Segments label="Part of the record" options={PARTS} value={part} onChange={setPart} />
       {team?.status === 'archived' && (
-        <Callout tone="warning" icon="archive" text="Patient left. This record can only be read." />
+        <Callout
+          tone="warning"
+          icon="archive"
+          text={`Patient left on ${dayInWords(team.endedOn)}. This record ends there, and can only be read.`}
+        />
       )}
       <OpenCallCards conversationId={teamId} />
       <FileKeyRequests teamId={teamId} />
@@ -76,7 +80,7 @@ export function PatientDetail({route}: RouteProps<'PatientDetail'>) {
       {top}
     </JournalList>
   ) : (
-    <Screen header={header} ground="brand">
+    <Screen header={header} ground="brand" pullsToRefresh>
       {top}
       {part === 'Program' ? (
         <Loaded data={rehab}>{loaded => <ProgramCards rehab={loaded} />}</Loaded>

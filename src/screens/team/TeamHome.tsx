@@ -8,7 +8,7 @@ import {TeamCards} from './TeamCards';
 export function TeamHome() {
   const teamId = useCurrentTeam().teamId!;
   return (
-    <Screen header={<HomeBar />} ground="brand">
+    <Screen header={<HomeBar />} ground="brand" pullsToRefresh>
       <OpenCallCards />
       <Loaded data={useRoster(teamId)}>
         {roster => (

@@ -85,7 +85,11 @@ export function Today() {
   const rehab = useRehab(teamId);
   useFilesKeptOffline(rehab.value);
   return (
-    <Screen header={<HomeBar />} ground="brand" hero={<Greeting rehab={rehab.value} />}>
+    <Screen
+      header={<HomeBar />}
+      ground="brand"
+      pullsToRefresh
+      hero={<Greeting rehab={rehab.value} />}>
       <OpenCallCards />
       <FileKeyRequests teamId={teamId} />
       <UnreadNotices teamId={teamId} />
