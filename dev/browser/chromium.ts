@@ -28,6 +28,8 @@ export const launchChromium = () =>
       '--use-fake-device-for-media-stream=fps=30',
       '--autoplay-policy=no-user-gesture-required',
       '--allow-loopback-in-peer-connection',
+      // The loopback relay signs its own certificate.
+      '--ignore-certificate-errors',
       '--disable-gpu',
       '--disable-quic',
       `--disable-features=${unwantedFeatures}`,

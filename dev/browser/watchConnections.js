@@ -52,6 +52,7 @@ window.linkStats = () =>
             (find('outbound-rtp', 'audio').bytesSent ?? 0),
           bytesSent: find('transport').bytesSent ?? 0,
           caps: encodings.filter(({active}) => active),
+          relayProtocol: ends.find(({type}) => type === 'local-candidate')?.relayProtocol,
           relayed: ends.some(
             ({candidateType, relayProtocol}) => candidateType === 'relay' || relayProtocol,
           ),

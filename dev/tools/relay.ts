@@ -1,17 +1,36 @@
+import {execFileSync} from 'node:child_process';
+import {mkdirSync} from 'node:fs';
+import {resolve} from 'node:path';
 import {isListening, requireFreePorts, startServer} from './command';
 import {requireProgram} from './programs';
 
 // Not 3478, where an installed coturn service may be listening.
 const PORT = 3578;
+const TLS_PORT = 5549;
+
+/** For networks that let no UDP out. */
+export const relayUrls = {
+  TCP: `turn:127.0.0.1:${PORT}?transport=tcp`,
+  TLS: `turns:127.0.0.1:${TLS_PORT}?transport=tcp`,
+};
 
 export const relayEnv = {
   ICE_URLS: `turn:127.0.0.1:${PORT}`,
   TURN_SECRET: 'only-for-the-loopback-relay',
 };
 
+function makeCertificate() {
+  const [certificate, key] = [resolve('out/relay.crt'), resolve('out/relay.key')];
+  const request = 'req -x509 -newkey rsa:2048 -nodes -subj /CN=127.0.0.1'.split(' ');
+  mkdirSync('out', {recursive: true});
+  execFileSync('openssl', [...request, '-out', certificate, '-keyout', key], {stdio: 'pipe'});
+  return {certificate, key};
+}
+
 /** A real coturn that listens, and relays, on loopback only. */
 export async function startRelay() {
-  await requireFreePorts([PORT]);
+  await requireFreePorts([PORT, TLS_PORT]);
+  const {certificate, key} = makeCertificate();
   await startServer({
     name: 'relay',
     commandLine: [
@@ -26,7 +45,9 @@ export async function startRelay() {
       '--use-auth-secret',
       `--static-auth-secret=${relayEnv.TURN_SECRET}`,
       '--realm=rallykin.test',
-      '--no-tls',
+      `--tls-listening-port=${TLS_PORT}`,
+      `--cert=${certificate}`,
+      `--pkey=${key}`,
       '--no-dtls',
       '--no-cli',
       '--log-file=stdout',

@@ -96,9 +96,8 @@ test('9: a relative’s log shows "logged by family member"', async ({phoneOf}) 
   await expect(jo.control('Add an entry')).toBeHidden();
 });
 
-test('10: a message is read by its recipient, and stored as ciphertext', async ({phoneOf}) => {
-  const team = await newTeam();
-  const [anita, martin] = [await phoneOf(team.anita), await phoneOf(team.martin)];
+test('10: a message is read by its recipient, and stored as ciphertext', async ({teamOnPhones}) => {
+  const {team, martin, anita} = await teamOnPhones();
   await openTeamChat(anita);
   await send(anita, 'How was the zebra crossing?');
   await openTeamChat(martin);

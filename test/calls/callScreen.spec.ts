@@ -3,10 +3,9 @@ import {newTeam} from '../support/people';
 import {expect, test} from '../support/phones';
 
 test('each card shows on its sender’s tile, is announced, and goes by itself', async ({
-  phoneOf,
+  teamOnPhones,
 }) => {
-  const team = await newTeam();
-  const [martin, anita] = [await phoneOf(team.martin), await phoneOf(team.anita)];
+  const {martin, anita} = await teamOnPhones();
   await holdCall(martin, anita);
   for (const [card, says] of [
     ['Yes', 'Yes'],
@@ -35,14 +34,9 @@ test('the tile of whoever speaks says so', async ({phoneOf}) => {
 });
 
 test('upright and in landscape, tiles do not overlap, and the patient is largest and whole', async ({
-  phoneOf,
+  teamOnPhones,
 }) => {
-  const team = await newTeam('jo');
-  const [martin, anita, jo] = [
-    await phoneOf(team.martin),
-    await phoneOf(team.anita),
-    await phoneOf(team.jo),
-  ];
+  const {martin, anita, jo} = await teamOnPhones('jo');
   await holdCall(jo, anita, martin);
   for (const size of [
     {width: 844, height: 390},

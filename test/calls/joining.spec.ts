@@ -17,9 +17,8 @@ import {newTeam} from '../support/people';
 import {expect, sees, seesNo, test} from '../support/phones';
 import {TcpProxy} from '../support/TcpProxy';
 
-test('fault 1: two people press Call at the same instant', async ({phoneOf}) => {
-  const team = await newTeam();
-  const [martin, anita] = [await phoneOf(team.martin), await phoneOf(team.anita)];
+test('fault 1: two people press Call at the same instant', async ({teamOnPhones}) => {
+  const {team, martin, anita} = await teamOnPhones();
   // Neither request reaches the server until both have been made.
   const held = [];
   for (const phone of [martin, anita]) {
@@ -34,9 +33,8 @@ test('fault 1: two people press Call at the same instant', async ({phoneOf}) => 
   expect(await storedIn('callSessions', 'teamId', '==', team.teamId)).toHaveLength(1);
 });
 
-test('fault 2: a restart at each step of joining, and replayed signals', async ({phoneOf}) => {
-  const team = await newTeam();
-  const [martin, anita] = [await phoneOf(team.martin), await phoneOf(team.anita)];
+test('fault 2: a restart at each step of joining, and replayed signals', async ({teamOnPhones}) => {
+  const {team, martin, anita} = await teamOnPhones();
   await callTheTeam(martin);
   await martin.tap('Join');
 
@@ -75,10 +73,9 @@ test('fault 2: a restart at each step of joining, and replayed signals', async (
 
 for (const side of ['offerer', 'answerer']) {
   test(`fault 4: the ${side} joins muted with the camera off, then turns both on`, async ({
-    phoneOf,
+    teamOnPhones,
   }) => {
-    const team = await newTeam();
-    const [martin, anita] = [await phoneOf(team.martin), await phoneOf(team.anita)];
+    const {martin, anita} = await teamOnPhones();
     const [shy, other] = side === 'offerer' ? [anita, martin] : [martin, anita];
     await callTheTeam(martin);
     await anita.tap('Answer');
@@ -94,13 +91,8 @@ for (const side of ['offerer', 'answerer']) {
   });
 }
 
-test('fault 6: two people, then three, then the starter leaves', async ({phoneOf}) => {
-  const team = await newTeam('jo');
-  const [martin, anita, jo] = [
-    await phoneOf(team.martin),
-    await phoneOf(team.anita),
-    await phoneOf(team.jo),
-  ];
+test('fault 6: two people, then three, then the starter leaves', async ({teamOnPhones}) => {
+  const {team, martin, anita, jo} = await teamOnPhones('jo');
   await Promise.all([holdCall(martin, anita), jo.tap('Not now')]);
   await jo.tap('Join the call', 'Join');
   await allSeeAndHear(martin, anita, jo);
@@ -147,11 +139,10 @@ test('fault 7: the caller cancels, and someone comes online afterwards', async (
 });
 
 test('fault 16: nothing connects while ringing, and no media flows before Join', async ({
-  phoneOf,
+  teamOnPhones,
   network,
 }) => {
-  const team = await newTeam();
-  const [martin, anita] = [await phoneOf(team.martin), await phoneOf(team.anita)];
+  const {team, martin, anita} = await teamOnPhones();
   await callTheTeam(martin);
   await martin.tap('Join');
   await sees(anita, 'Martin is calling');
@@ -193,10 +184,9 @@ test('once the preview has connected, Join needs no server', async ({phoneOf}) =
 });
 
 test('fault 3: when every app is killed, the call ends and a new one can start', async ({
-  phoneOf,
+  teamOnPhones,
 }) => {
-  const team = await newTeam();
-  const [martin, anita] = [await phoneOf(team.martin), await phoneOf(team.anita)];
+  const {team, martin, anita} = await teamOnPhones();
   await holdCall(martin, anita);
   const callId = await liveCallIn(team.teamId);
   const rows = await Promise.all(
@@ -210,9 +200,8 @@ test('fault 3: when every app is killed, the call ends and a new one can start',
   expect(await liveCallIn(team.teamId)).not.toBe(callId);
 });
 
-test('a failed join says so, and Retry mends it', async ({phoneOf}) => {
-  const team = await newTeam();
-  const [martin, anita] = [await phoneOf(team.martin), await phoneOf(team.anita)];
+test('a failed join says so, and Retry mends it', async ({teamOnPhones}) => {
+  const {martin, anita} = await teamOnPhones();
   await martin.tap('Team');
   await sees(martin, 'Your therapists');
   await martin.change({offline: true});

@@ -1,7 +1,6 @@
 import {liveCallIn} from '../support/admin';
 import {callTheTeam, hangUp, holdCall, holdsNothing, leftovers} from '../support/calls';
 import {onFirestoreMessage} from '../support/firestoreTraffic';
-import {newTeam} from '../support/people';
 import {expect, sees, test} from '../support/phones';
 
 /** Runs in the page: counts repeating timers and native listeners. */
@@ -59,10 +58,9 @@ function leaveDuringRequest(nth) {
 }
 
 test('fault 8: leaving at every await leaves no track, link, timer or listener', async ({
-  phoneOf,
+  teamOnPhones,
 }) => {
-  const team = await newTeam();
-  const [martin, anita] = [await phoneOf(team.martin), await phoneOf(team.anita)];
+  const {martin, anita} = await teamOnPhones();
   const signalQueries = watchSignalQueries(anita.page);
   await callTheTeam(martin);
   await martin.tap('Join');
@@ -87,10 +85,9 @@ test('fault 8: leaving at every await leaves no track, link, timer or listener',
 
 for (const request of ['startCall', 'getIceSettings']) {
   test(`fault 8: leaving while ${request} is on its way rings nobody and ends the call`, async ({
-    phoneOf,
+    teamOnPhones,
   }) => {
-    const team = await newTeam();
-    const [martin, anita] = [await phoneOf(team.martin), await phoneOf(team.anita)];
+    const {team, martin, anita} = await teamOnPhones();
     await anita.tap('Messages', /^Martin’s team/);
     const held = [];
     await martin.page.route(`**/${request}`, route => held.push(route));
@@ -105,9 +102,8 @@ for (const request of ['startCall', 'getIceSettings']) {
   });
 }
 
-test('fault 8: when every clean-up step throws, the rest still run', async ({phoneOf}) => {
-  const team = await newTeam();
-  const [martin, anita] = [await phoneOf(team.martin), await phoneOf(team.anita)];
+test('fault 8: when every clean-up step throws, the rest still run', async ({teamOnPhones}) => {
+  const {martin, anita} = await teamOnPhones();
   await sees(anita, 'Add patient');
   await anita.page.evaluate(countResources);
   const atRest = await anita.page.evaluate('resources()');

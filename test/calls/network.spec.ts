@@ -1,6 +1,6 @@
 import {setTimeout as sleep} from 'node:timers/promises';
 import {firestoreEmulator} from '../../dev/emulatorSettings';
-import {relayEnv} from '../../dev/tools/relay';
+import {relayEnv, relayUrls} from '../../dev/tools/relay';
 import {iceSettingsFrom} from '../../functions/src/calls/relay';
 import {admin, ago, liveCallIn} from '../support/admin';
 import {
@@ -27,9 +27,11 @@ const answerIceSettings = (phone, result, options) =>
     options,
   );
 
-test('fault 3: a killed app’s tile says so, and then goes', async ({phoneOf}) => {
-  const team = await newTeam();
-  const [martin, anita] = [await phoneOf(team.martin), await phoneOf(team.anita)];
+const operatorSets = (phone, env) =>
+  answerIceSettings(phone, () => ({...iceSettingsFrom(env, Date.now()), now: Date.now()}));
+
+test('fault 3: a killed app’s tile says so, and then goes', async ({teamOnPhones}) => {
+  const {team, martin, anita} = await teamOnPhones();
   await holdCall(martin, anita);
   await anita.kill();
   await expect(tileOf(martin, 'Anita')).toContainText('Reconnecting');
@@ -72,11 +74,10 @@ test('fault 5: mute holds through a camera switch, a reconnection and a newcomer
 });
 
 test('fault 11: the call recovers from blackouts of 5 s and 20 s, and from a path that is gone', async ({
-  phoneOf,
+  teamOnPhones,
   network,
 }) => {
-  const team = await newTeam();
-  const [martin, anita] = [await phoneOf(team.martin), await phoneOf(team.anita)];
+  const {martin, anita} = await teamOnPhones();
   await holdCall(martin, anita);
   for (const seconds of [5, 20]) {
     network.blackOut();
@@ -110,9 +111,8 @@ test('fault 11: a stalled Firestore, and stale documents, do not disturb a call'
   expect(await martin.page.evaluate('connections.length')).toBe(1);
 });
 
-test('a change of network on either phone restarts ICE at once', async ({phoneOf}) => {
-  const team = await newTeam();
-  const [martin, anita] = [await phoneOf(team.martin), await phoneOf(team.anita)];
+test('a change of network on either phone restarts ICE at once', async ({teamOnPhones}) => {
+  const {martin, anita} = await teamOnPhones();
   await holdCall(martin, anita);
   for (const phone of [martin, anita]) {
     const before = await iceUsername(phone);
@@ -130,13 +130,12 @@ test('a change of network on either phone restarts ICE at once', async ({phoneOf
 });
 
 test('fault 12: with no direct path and no relay, "no route" offers Retry', async ({
-  phoneOf,
+  teamOnPhones,
   network,
 }) => {
-  const team = await newTeam();
-  const [martin, anita] = [await phoneOf(team.martin), await phoneOf(team.anita)];
+  const {martin, anita} = await teamOnPhones();
   for (const phone of [martin, anita]) {
-    await answerIceSettings(phone, () => ({...iceSettingsFrom({}, Date.now()), now: Date.now()}));
+    await operatorSets(phone, {});
   }
   network.allows = {direct: false, relay: true};
   await callTheTeam(martin);
@@ -151,11 +150,10 @@ test('fault 12: with no direct path and no relay, "no route" offers Retry', asyn
 });
 
 test('fault 12: with no direct path it connects by relay, and renews expired credentials', async ({
-  phoneOf,
+  teamOnPhones,
   network,
 }) => {
-  const team = await newTeam();
-  const [martin, anita] = [await phoneOf(team.martin), await phoneOf(team.anita)];
+  const {martin, anita} = await teamOnPhones();
   network.allows = {direct: false, relay: true};
   await holdCall(martin, anita);
   expect(await martin.links()).toMatchObject([{relayed: true}]);
@@ -178,15 +176,26 @@ test('fault 12: with no direct path it connects by relay, and renews expired cre
   expect(await martin.links()).toMatchObject([{relayed: true}]);
 });
 
-test('"relay only" gives no phone another’s address', async ({phoneOf, network}) => {
-  const team = await newTeam();
-  const [martin, anita] = [await phoneOf(team.martin), await phoneOf(team.anita)];
+for (const [protocol, url] of Object.entries(relayUrls)) {
+  test(`on a network with no UDP, the relay carries a call over ${protocol}`, async ({
+    teamOnPhones,
+    network,
+  }) => {
+    const {phones} = await teamOnPhones();
+    network.allows = {direct: false, relay: true};
+    for (const phone of phones) {
+      await operatorSets(phone, {...relayEnv, ICE_URLS: url, RELAY_ONLY: 'true'});
+    }
+    await holdCall(...phones);
+    expect(await phones[0].links()).toMatchObject([{relayProtocol: protocol.toLowerCase()}]);
+  });
+}
+
+test('"relay only" gives no phone another’s address', async ({teamOnPhones, network}) => {
+  const {martin, anita} = await teamOnPhones();
   network.allows = {direct: true, relay: true};
   for (const phone of [martin, anita]) {
-    await answerIceSettings(phone, () => ({
-      ...iceSettingsFrom({...relayEnv, RELAY_ONLY: 'true'}, Date.now()),
-      now: Date.now(),
-    }));
+    await operatorSets(phone, {...relayEnv, RELAY_ONLY: 'true'});
   }
   await holdCall(martin, anita);
   for (const {page} of [martin, anita]) {
@@ -196,15 +205,10 @@ test('"relay only" gives no phone another’s address', async ({phoneOf, network
 });
 
 test('fault 13: when one pair’s link is cut, those two see who they cannot hear', async ({
-  phoneOf,
+  teamOnPhones,
   network,
 }) => {
-  const team = await newTeam('jo');
-  const [martin, anita, jo] = [
-    await phoneOf(team.martin),
-    await phoneOf(team.anita),
-    await phoneOf(team.jo),
-  ];
+  const {martin, anita, jo} = await teamOnPhones('jo');
   await holdCall(martin, anita, jo);
   network.blackOut(anita.name, jo.name);
   await expect(tileOf(anita, 'Jo')).toContainText('Reconnecting');

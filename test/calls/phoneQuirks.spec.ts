@@ -24,10 +24,9 @@ test('a camera that is off, or that iOS takes in the background, is covered at t
 });
 
 test('switching camera keeps its size and rate, and only one’s own front camera is mirrored', async ({
-  phoneOf,
+  teamOnPhones,
 }) => {
-  const team = await newTeam();
-  const [martin, anita] = [await phoneOf(team.martin), await phoneOf(team.anita)];
+  const {martin, anita} = await teamOnPhones();
   await holdCall(martin, anita);
   expect(await isMirrored(tileOf(martin, 'You'))).toBe(true);
   expect(await isMirrored(tileOf(martin, 'Anita'))).toBe(false);
@@ -39,10 +38,9 @@ test('switching camera keeps its size and rate, and only one’s own front camer
 });
 
 test('swallowed failures of replaceTrack and setParameters are found and mended', async ({
-  phoneOf,
+  teamOnPhones,
 }) => {
-  const team = await newTeam();
-  const [martin, anita] = [await phoneOf(team.martin), await phoneOf(team.anita)];
+  const {martin, anita} = await teamOnPhones();
   await martin.page.evaluate(() => {
     const native = window.device.parts.WebRTCModule;
     const {senderReplaceTrack, senderSetParameters} = native;
@@ -67,9 +65,11 @@ test('swallowed failures of replaceTrack and setParameters are found and mended'
   ).toBe(false);
 });
 
-test('a link is not called connected before any packet has come', async ({phoneOf, network}) => {
-  const team = await newTeam();
-  const [martin, anita] = [await phoneOf(team.martin), await phoneOf(team.anita)];
+test('a link is not called connected before any packet has come', async ({
+  teamOnPhones,
+  network,
+}) => {
+  const {martin, anita} = await teamOnPhones();
   network.blackOut();
   await callTheTeam(martin);
   await martin.tap('Join');
@@ -125,10 +125,9 @@ test('Firestore reconnects on a new network and on resume, and NetInfo probes no
 });
 
 test('a call to an Android app in the background shows a notification that names nobody', async ({
-  phoneOf,
+  teamOnPhones,
 }) => {
-  const team = await newTeam();
-  const [martin, anita] = [await phoneOf(team.martin), await phoneOf(team.anita)];
+  const {martin, anita} = await teamOnPhones();
   await anita.emit('appState', 'background');
   await callTheTeam(martin);
   await expect.poll(() => anita.asked('notification')).toEqual([['Your team is calling']]);

@@ -27,14 +27,9 @@ test('fault 14: a second caller sees "Busy", and no other patient’s name', asy
 });
 
 test('a call rings over a form and over a dialog, and declining loses nothing', async ({
-  phoneOf,
+  teamOnPhones,
 }) => {
-  const team = await newTeam('jo');
-  const [martin, anita, jo] = [
-    await phoneOf(team.martin),
-    await phoneOf(team.anita),
-    await phoneOf(team.jo),
-  ];
+  const {martin, anita, jo} = await teamOnPhones('jo');
   await anita.tap('Add patient');
   await anita.fill({'Patient’s name': 'Half typed'});
   await jo.tap('Profile', 'Sign out');
@@ -49,10 +44,9 @@ test('a call rings over a form and over a dialog, and declining loses nothing', 
 });
 
 test('ringing stops after a minute of the server’s time, whatever the phone’s clock says', async ({
-  phoneOf,
+  teamOnPhones,
 }) => {
-  const team = await newTeam();
-  const [martin, anita] = [await phoneOf(team.martin), await phoneOf(team.anita)];
+  const {team, martin, anita} = await teamOnPhones();
   await sees(anita, 'Add patient');
   await anita.page.evaluate(() => {
     const trueNow = Date.now;
@@ -68,13 +62,8 @@ test('ringing stops after a minute of the server’s time, whatever the phone’
   await allSeeAndHear(martin, anita);
 });
 
-test('a direct call rings one person, and ends for both', async ({phoneOf}) => {
-  const team = await newTeam('jo');
-  const [martin, anita, jo] = [
-    await phoneOf(team.martin),
-    await phoneOf(team.anita),
-    await phoneOf(team.jo),
-  ];
+test('a direct call rings one person, and ends for both', async ({teamOnPhones}) => {
+  const {martin, anita, jo} = await teamOnPhones('jo');
   await jo.tap('Team', /^Anita Rao/, 'Call Anita', 'Join');
   await sees(anita, 'Jo is calling', 'Just the two of you');
   await anita.tap('Answer', 'Join');
@@ -87,9 +76,8 @@ test('a direct call rings one person, and ends for both', async ({phoneOf}) => {
   expect(await martin.asked('audio.startRingtone')).toEqual([]);
 });
 
-test('entering from a second phone moves the call there', async ({phoneOf}) => {
-  const team = await newTeam();
-  const [martin, anita] = [await phoneOf(team.martin), await phoneOf(team.anita)];
+test('entering from a second phone moves the call there', async ({phoneOf, teamOnPhones}) => {
+  const {team, martin, anita} = await teamOnPhones();
   await holdCall(martin, anita);
   const tablet = await phoneOf(team.anita);
   await tablet.tap('Join the call', 'Join');
@@ -119,9 +107,8 @@ test('a direct call ends when the other’s goodbye misses the server, or they a
   }
 });
 
-test('a failed join that is left open does not swallow the next call', async ({phoneOf}) => {
-  const team = await newTeam();
-  const [martin, anita] = [await phoneOf(team.martin), await phoneOf(team.anita)];
+test('a failed join that is left open does not swallow the next call', async ({teamOnPhones}) => {
+  const {martin, anita} = await teamOnPhones();
   await martin.page.route('**/startCall', route => route.abort());
   await callTheTeam(martin);
   await sees(martin, 'Could not join the call');

@@ -84,9 +84,8 @@ const forgeries = {
 };
 
 for (const [forgery, forge] of Object.entries(forgeries)) {
-  test(`fault 10: ${forgery} gives no link`, async ({phoneOf}) => {
-    const team = await newTeam();
-    const [martin, anita] = [await phoneOf(team.martin), await phoneOf(team.anita)];
+  test(`fault 10: ${forgery} gives no link`, async ({teamOnPhones}) => {
+    const {team, martin, anita} = await teamOnPhones();
     let rewrite = forge(team);
     const seen = await tamperWithSignals(anita, (...signal) => rewrite(...signal));
     await callTheTeam(martin);

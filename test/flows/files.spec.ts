@@ -12,7 +12,6 @@ import {
   playsVideo,
   send,
 } from '../support/journeys';
-import {newTeam} from '../support/people';
 import {expect, sees, seesNo, test} from '../support/phones';
 import {PDF, VIDEO} from '../support/program';
 
@@ -27,12 +26,11 @@ function writeLargestVideo(path) {
 }
 
 test('a 50 MB video, killed halfway up, opens byte for byte on another phone; one byte more is refused', async ({
-  phoneOf,
+  teamOnPhones,
 }, info) => {
   test.slow();
   const video = writeLargestVideo(info.outputPath('Walk.MP4'));
-  const team = await newTeam();
-  const [martin, anita] = [await phoneOf(team.martin), await phoneOf(team.anita)];
+  const {team, martin, anita} = await teamOnPhones();
   let chunksSent = 0;
   martin.page.on(
     'requestfinished',
@@ -76,9 +74,8 @@ test('a 50 MB video, killed halfway up, opens byte for byte on another phone; on
   expect(await plainFilesOn(martin)).toEqual([]);
 });
 
-test('a failed upload stays pending, and can be cancelled or retried', async ({phoneOf}) => {
-  const team = await newTeam();
-  const [martin, anita] = [await phoneOf(team.martin), await phoneOf(team.anita)];
+test('a failed upload stays pending, and can be cancelled or retried', async ({teamOnPhones}) => {
+  const {team, martin, anita} = await teamOnPhones();
   const storedFiles = () => storedIn('files', 'ownerId', '==', team.martin.id);
   await martin.page.route(/:commit/, route =>
     route.request().postData()?.includes('base64') ? route.abort() : route.continue(),

@@ -10,6 +10,8 @@ import {
   goOnline,
   markDone,
   photoUrlOn,
+  signIn,
+  storageOn,
 } from '../support/journeys';
 import {newTeam} from '../support/people';
 import {expect, sees, seesNo, test} from '../support/phones';
@@ -17,10 +19,9 @@ import {noonOn, PHOTO, prescribed, today} from '../support/program';
 import {TcpProxy} from '../support/TcpProxy';
 
 test('an entry’s mood, text and photo reach the therapist, and undoing it deletes the photo', async ({
-  phoneOf,
+  teamOnPhones,
 }) => {
-  const team = await newTeam();
-  const [anita, martin] = [await phoneOf(team.anita), await phoneOf(team.martin)];
+  const {team, martin, anita} = await teamOnPhones();
   await martin.tap('Journal', 'Add an entry', 'Save');
   await sees(martin, 'Choose how you feel.', 'Anita will read this');
   await martin.fill({'Your words (optional)': 'Reached the gate'});
@@ -161,6 +162,48 @@ test('with Firestore and sign-in stalled, Today, program, library and 90 days of
   await walkThrough();
 });
 
+test('on a new phone the week shows before the rest, and no chart is drawn from part of its days', async ({
+  phoneOf,
+}) => {
+  const team = await newTeam();
+  const item = await prescribed(team, {daysAgo: 89});
+  const days = [addDays(today(), -89), today()];
+  await plant(
+    byPath(
+      'exerciseLogs',
+      days.map(day => logOf(item, day, team.martin.id)),
+    ),
+  );
+  const martin = await phoneOf(team.martin, {login: undefined});
+  let letThrough;
+  const held = new Promise(resolve => (letThrough = resolve));
+  await martin.page.route(/Firestore\/Listen/, async route => {
+    const asked = route.request().postData() ?? '';
+    await (asked.includes('exerciseLogs') && asked.includes(days[0]) && held);
+    await route.continue();
+  });
+  await signIn(martin, team.martin.login);
+  await sees(martin, '1 of 1');
+  await expect.poll(() => storageOn(martin), 'the week is mirrored').toContain('programItemId');
+  await martin.tap('Journal');
+  await sees(martin, '1 of 7');
+  await martin.tap('90 days');
+  await expect(martin.page.getByRole('progressbar', {name: 'Loading'})).toBeVisible();
+  letThrough();
+  await sees(martin, '2 of 90');
+});
+
+test('pulling a screen down mends a connection that has silently died', async ({phoneOf}) => {
+  const team = await newTeam();
+  const line = await TcpProxy.to(firestoreEmulator.port);
+  const martin = await phoneOf(team.martin, {ports: {firestore: line.port}});
+  await sees(martin, 'No exercises yet');
+  line.deafenOpenConnections();
+  await prescribed(team);
+  await martin.emit('pull');
+  await sees(martin, 'Sit to stand');
+});
+
 test('a relative who logged offline and was removed sees why, and keeps nothing of the team', async ({
   phoneOf,
 }) => {
@@ -176,9 +219,7 @@ test('a relative who logged offline and was removed sees why, and keeps nothing 
   await jo.tap('Profile');
   await sees(jo, 'An exercise log', 'It was refused');
   await jo.tap('Cancel sending', 'Yes, delete it');
-  await expect
-    .poll(() => jo.page.evaluate(() => JSON.stringify(localStorage)))
-    .not.toContain(team.teamId);
+  await expect.poll(() => storageOn(jo)).not.toContain(team.teamId);
 });
 
 test('Today shows the patient’s day, and turns over at their midnight', async ({phoneOf}) => {

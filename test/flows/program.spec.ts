@@ -88,10 +88,9 @@ test('each change to the program reaches the patient and family as one notice', 
 });
 
 test('a sixth attachment is refused; deleting an exercise keeps only the files that an item uses', async ({
-  phoneOf,
+  teamOnPhones,
 }) => {
-  const team = await newTeam();
-  const [anita, martin] = [await phoneOf(team.anita), await phoneOf(team.martin)];
+  const {team, martin, anita} = await teamOnPhones();
   const storedFiles = async () => (await storedIn('files', 'ownerId', '==', team.anita.id)).length;
   await prescribed(team);
   await anita.tap('Library', /^Sit to stand/);

@@ -124,10 +124,9 @@ test('saving again after a lost reply and Back adds the patient once', async ({p
 });
 
 test('a slow save closes neither the home that one went back to, nor a call that has come', async ({
-  phoneOf,
+  teamOnPhones,
 }) => {
-  const team = await newTeam();
-  const [anita, martin] = [await phoneOf(team.anita), await phoneOf(team.martin)];
+  const {martin, anita} = await teamOnPhones();
   const held = [];
   const letThrough = async () => {
     await expect.poll(() => held.length).toBe(1);

@@ -1,17 +1,15 @@
-import {admin, liveCallIn} from '../support/admin';
-import {callTheTeam} from '../support/calls';
+import {admin} from '../support/admin';
+import {callTheTeam, rowOf} from '../support/calls';
 import {EVERYONE_ELSE, newTeam} from '../support/people';
-import {expect, picture, test} from './camera';
+import {picture, test} from './camera';
 
 /** Puts someone who has no phone here into the team's live call. */
 async function appear({teamId}, person, state = 'joined') {
-  await expect.poll(() => liveCallIn(teamId)).not.toBeNull();
+  const row = await rowOf(person, teamId);
   const now = new Date();
   // Seen an hour from now, so that they stay however long the pictures take.
   const times = {enteredAt: now, joinedAt: now, seenAt: new Date(Date.now() + 3_600_000)};
-  await admin
-    .doc(`callSessions/${await liveCallIn(teamId)}/participants/${person.id}`)
-    .set({v: 1, userId: person.id, state, instance: person.id, offeredTo: [], ...times});
+  await row.set({v: 1, userId: person.id, state, instance: person.id, offeredTo: [], ...times});
 }
 
 async function pose(phone, person, changes) {

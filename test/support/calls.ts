@@ -71,10 +71,15 @@ export const holdsNothing = phone =>
     .poll(() => leftovers(phone))
     .toEqual({links: 0, tracks: 0, streams: 0, service: 0, audioSession: 0});
 
-/** Their participant document, once the phone's last write to it has landed. */
-export async function joinedRowOf({id}, teamId) {
+/** Their participant document, once the team has a live call. */
+export async function rowOf({id}, teamId) {
   await expect.poll(() => liveCallIn(teamId)).not.toBeNull();
-  const row = admin.doc(`callSessions/${await liveCallIn(teamId)}/participants/${id}`);
+  return admin.doc(`callSessions/${await liveCallIn(teamId)}/participants/${id}`);
+}
+
+/** The same, once the phone's last write to it has landed. */
+export async function joinedRowOf(person, teamId) {
+  const row = await rowOf(person, teamId);
   await expect.poll(async () => (await row.get()).get('state')).toBe('joined');
   return row;
 }

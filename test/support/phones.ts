@@ -5,6 +5,7 @@ import {Phone} from '../../dev/browser/Phone';
 import {onFirestoreMessage} from './firestoreTraffic';
 import {hasIndex, shapeOf} from './indexes';
 import {LONGEST_TEST_MS, waitOutMidnight} from './midnight';
+import {newTeam} from './people';
 
 export {expect};
 
@@ -61,6 +62,17 @@ export const test = base.extend({
       'uncaught errors',
     ).toEqual([]);
   },
+
+  /** A new team, and each member's phone under their name. */
+  teamOnPhones: ({phoneOf}, provide) =>
+    provide(async (...others) => {
+      const team = await newTeam(...others);
+      const phones = {};
+      for (const name of ['martin', 'anita', ...others]) {
+        phones[name] = await phoneOf(team[name]);
+      }
+      return {team, ...phones, phones: Object.values(phones)};
+    }),
 });
 
 export async function sees(phone, ...phrases) {
