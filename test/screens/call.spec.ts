@@ -32,12 +32,12 @@ test('being called', async ({phoneOf}) => {
   await admin.doc(`callSessions/${callId}`).update({startedAt: new Date(Date.now() + 3_600_000)});
   await appear(team, team.anita);
   await picture(phone, 'call-incoming-landscape', 'Anita is calling', LANDSCAPE);
-  await picture(phone, 'call-incoming', 'Anita is calling');
+  await picture(phone, 'call-incoming', 'Anita is calling', {inReach: 'Answer'});
   await appear(team, team.jo);
   await phone.tap('Not now');
   await picture(phone, 'call-banner', 'Your team is on a call');
   await phone.tap('Join the call', 'Check my sound');
-  await picture(phone, 'call-preview', 'are waiting');
+  await picture(phone, 'call-preview', 'are waiting', {inReach: 'Join'});
   await appear(team, team.jo, 'left');
   await phone.tap('Join');
   await pose(phone, team.anita, {streamUrl: '1', speaking: true});
@@ -77,7 +77,7 @@ test('calling a whole team', async ({phoneOf}) => {
   await pose(phone, team.jo, {link: 'reconnecting'});
   await phone.tap('Mute');
   await picture(phone, 'call-ten-landscape', '10 people', LANDSCAPE);
-  await picture(phone, 'call-ten', '10 people');
+  await picture(phone, 'call-ten', '10 people', {inReach: 'Unmute'});
 
   await pose(phone, team.martin, {card: null, cameraOn: false, muted: true});
   await pose(phone, team.daniel, {card: 'yes'});

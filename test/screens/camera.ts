@@ -45,6 +45,18 @@ function inspect(leastTarget) {
       faults.push(`text under 14: ${nameOf(one)}`);
     }
   }
+  for (const text of inFront('[dir=auto]').flatMap(one => [...one.childNodes])) {
+    // A longer one, such as an email address, may fit no line at all.
+    const words = text.data?.matchAll(/(?<=^|\s)\p{L}{2,15}(?=\P{L}?(\s|$))/gu) ?? [];
+    for (const {0: word, index} of words) {
+      const range = new Range();
+      range.setStart(text, index);
+      range.setEnd(text, index + word.length);
+      if (new Set([...range.getClientRects()].map(({top}) => top)).size > 1) {
+        faults.push(`breaks in the middle: ${word}`);
+      }
+    }
+  }
   return {
     faults,
     routes: inFront('[data-testid^="route:"]').map(one => one.dataset.testid.slice(6)),
@@ -83,9 +95,10 @@ const drawn = ({page}) =>
 
 /**
  * Waits for these words, then pictures the screen in every variant and checks it against the access
- * rules. Therapists' own screens are `compact`: their targets may be 48, not 56.
+ * rules. Therapists' own screens are `compact`: their targets may be 48, not 56. The control that is
+ * `inReach` must need no scrolling.
  */
-export async function picture(phone, name, words, {compact, landscape} = {}) {
+export async function picture(phone, name, words, {compact, landscape, inReach} = {}) {
   await phone.text(words).waitFor();
   for (const [variant, look] of Object.entries(VARIANTS).reverse()) {
     await pose(phone, look, landscape);
@@ -97,6 +110,11 @@ export async function picture(phone, name, words, {compact, landscape} = {}) {
       faults.push(...(await axeFaults(phone.page)));
     }
     expect.soft(faults, `${name}, ${variant}`).toEqual([]);
+    if (inReach) {
+      await expect
+        .soft(phone.control(inReach), `${name}, ${variant}`)
+        .toBeInViewport({ratio: 0.95});
+    }
     appendFileSync(`${OUT}/routes.txt`, routes.map(route => `${route}\n`).join(''));
   }
 }

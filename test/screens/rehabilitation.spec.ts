@@ -48,6 +48,9 @@ test('a first library', async ({phoneOf}) => {
   await phone.tap('Cancel', 'Back');
   await team.martin.auth.currentUser.delete();
   await picture(phone, 'team-patient-left', 'Patient left', AT_WORK);
+  await phone.page.clock.setSystemTime(Date.now() + 40 * 24 * 3_600_000);
+  await phone.start();
+  await picture(phone, 'patients-earlier', 'Show 1 earlier patient', AT_WORK);
 });
 
 test('sending', async ({phoneOf}) => {

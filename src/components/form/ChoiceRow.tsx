@@ -3,6 +3,7 @@ import {radius, space, themedStyles} from '../../theme';
 import {Icon} from '../Icon';
 import {ListRow} from '../ListRow';
 import {Tappable} from '../Tappable';
+import {useLargeText} from '../useLargeText';
 
 interface Props extends Pick<ComponentProps<typeof ListRow>, 'title' | 'detail' | 'leading'> {
   chosen: boolean;
@@ -11,13 +12,14 @@ interface Props extends Pick<ComponentProps<typeof ListRow>, 'title' | 'detail' 
 
 export function ChoiceRow({chosen, onChoose, ...row}: Props) {
   const styles = useStyles();
+  const isCramped = useLargeText();
   return (
     <Tappable
       role="radio"
       name={row.detail ? `${row.title}, ${row.detail}` : row.title}
       aria-checked={chosen}
       onPress={onChoose}
-      style={[styles.choice, chosen && styles.chosen]}>
+      style={[styles.choice, isCramped && styles.cramped, chosen && styles.chosen]}>
       <ListRow
         {...row}
         trailing={<Icon name={chosen ? 'checkmark-circle' : 'ellipse-outline'} size={28} />}
@@ -33,5 +35,6 @@ const useStyles = themedStyles(({colors}) => ({
     borderWidth: 2,
     borderColor: 'transparent',
   },
+  cramped: {paddingHorizontal: space.xs, marginHorizontal: -space.s},
   chosen: {borderColor: colors.outline},
 }));

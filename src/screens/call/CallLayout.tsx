@@ -3,6 +3,8 @@ import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {ScreenFrame, TextGrowthLimit} from '../../components';
 import {space, type ColorName} from '../../theme';
 
+export const LEAST_PICTURE_HEIGHT = 140;
+
 export function useIsLandscape() {
   const {width, height} = useWindowDimensions();
   return width > height;
@@ -30,8 +32,10 @@ function Arrangement({ground = 'page', header, stage, children}: Props) {
     </ScreenFrame>
   ) : (
     <ScreenFrame ground={ground} headerGround={ground} header={header}>
-      <ScrollView contentContainerStyle={styles.controls} alwaysBounceVertical={false}>
+      <ScrollView style={styles.above} contentContainerStyle={styles.stage} bounces={false}>
         {stage}
+      </ScrollView>
+      <ScrollView style={styles.below} contentContainerStyle={styles.controls} bounces={false}>
         {children}
       </ScrollView>
     </ScreenFrame>
@@ -48,6 +52,10 @@ const styles = StyleSheet.create({
   sideBySide: {flex: 1, flexDirection: 'row'},
   wideStage: {flex: 1, padding: space.s, paddingRight: 0},
   side: {width: 344, maxWidth: '55%'},
+  // On a short screen the pictures give way first, so that the controls stay in reach.
+  above: {flexGrow: 1, flexShrink: 0, flexBasis: LEAST_PICTURE_HEIGHT, marginBottom: space.s},
+  below: {flexGrow: 0},
+  stage: {flexGrow: 1, paddingHorizontal: space.m},
   controls: {
     flexGrow: 1,
     justifyContent: 'flex-end',

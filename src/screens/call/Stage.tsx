@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {firstName, seatLabel, seatOf} from '@rallykin/core';
 import {Tappable} from '../../components';
 import {useUnhurried} from '../../context/hooks';
@@ -34,7 +34,8 @@ export function Stage({visit}: {visit: CallVisit}) {
   const {people, seating} = useUnhurried(visit.room);
   const {large, small} = seating;
   const isLandscape = useIsLandscape();
-  const smallTile = isLandscape ? styles.besideTile : styles.belowTile;
+  const height = useWindowDimensions().height < 700 ? 104 : 132;
+  const smallTile = isLandscape ? styles.besideTile : [styles.belowTile, {height}];
   return (
     <View style={[styles.stage, isLandscape && styles.across]}>
       {large ? (
@@ -69,6 +70,6 @@ const styles = StyleSheet.create({
   across: {flexDirection: 'row'},
   strip: {justifyContent: 'center', gap: space.s},
   beside: {width: 116},
-  belowTile: {flex: 1, maxWidth: 120, height: 132},
+  belowTile: {flex: 1, maxWidth: 120},
   besideTile: {flex: 1, maxHeight: 132},
 });

@@ -5,6 +5,7 @@ import {AppText, Avatar, Icon, Row, useAnnouncement} from '../../components';
 import {useAdapters} from '../../context/Adapters';
 import {LookScope, radius, space, themedStyles, useLook} from '../../theme';
 import type {PersonMedia} from '../../types/call';
+import {LEAST_PICTURE_HEIGHT} from './CallLayout';
 import {cardLooks} from './callWords';
 
 export function ShownCard({card, large, from}: {card: CallCard; large?: boolean; from?: string}) {
@@ -105,7 +106,7 @@ export function Tile({
 
 const useStyles = themedStyles(({colors}) => ({
   tile: {flex: 1, borderRadius: radius.large, overflow: 'hidden', backgroundColor: colors.card},
-  largeTile: {minHeight: 200},
+  largeTile: {minHeight: LEAST_PICTURE_HEIGHT},
   picture: {
     flex: 1,
     alignItems: 'center',
