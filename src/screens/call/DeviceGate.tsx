@@ -26,6 +26,7 @@ function Reason({access, title, onBack}: Props) {
   return (
     <Screen
       header={<BackBar title={title} onBack={onBack} />}
+      pinActions
       actions={
         <Button
           label="Continue"

@@ -76,7 +76,7 @@ export function Tile({
           />
         ) : (
           <>
-            <Avatar name={name} size={large ? 96 : 44} />
+            <Avatar name={name} size={large ? 80 : 44} />
             <AppText
               color={status ? 'warning' : 'textMuted'}
               maxFontSizeMultiplier={large ? 1.5 : 1}

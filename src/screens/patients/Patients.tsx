@@ -96,7 +96,7 @@ export function Patients() {
           ) : (
             <EmptyBox
               icon="people"
-              title="No patients yet – Add patient"
+              title={`No patients ${earlier.count > 0 ? 'now' : 'yet'} – Add patient`}
               text="Or join a colleague’s team with their code.">
               <Button
                 label="Enter a code"

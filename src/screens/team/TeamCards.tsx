@@ -75,14 +75,14 @@ export function TeamCards({roster}: {roster: Roster}) {
   const navigation = useNavigation();
   const {team} = roster;
   const me = findMember(roster, useAccount().user.id);
+  const isOpen = team.status === 'active';
   const isPatient = me?.memberRole === 'patient';
-  const mayInvite = (role: Role) =>
-    me && team.status === 'active' && !inviterRefusal(roster, me, role);
+  const mayInvite = (role: Role) => me && isOpen && !inviterRefusal(roster, me, role);
   const therapists = membersWithRole(roster, 'therapist');
   const family = membersWithRole(roster, 'family');
   return (
     <>
-      {!isPatient && team.status === 'active' && (
+      {!isPatient && isOpen && (
         <Card title="Patient">
           <MemberRows members={membersWithRole(roster, 'patient')} />
           {team.patientJoinedAt === null && (
@@ -111,22 +111,22 @@ export function TeamCards({roster}: {roster: Roster}) {
           />
         )}
       </Card>
-      <Card title="Family" aside={`${family.length} of ${FAMILY_SEATS}`}>
-        <MemberRows members={family} />
-        {family.length === 0 && team.status === 'active' && (
-          <EmptyBox
-            icon="heart"
-            title="No family members yet"
-            text={`${isPatient ? 'You' : firstName(team.patientName)} can invite up to three.`}
-          />
-        )}
-        {mayInvite('family') && (
-          <InviteButton roster={roster} role="family" label="Invite family member" />
-        )}
-      </Card>
-      {me && me.memberRole !== 'family' && team.status === 'active' && (
-        <OpenInvites roster={roster} />
+      {isOpen && (
+        <Card title="Family" aside={`${family.length} of ${FAMILY_SEATS}`}>
+          <MemberRows members={family} />
+          {family.length === 0 && (
+            <EmptyBox
+              icon="heart"
+              title="No family members yet"
+              text={`${isPatient ? 'You' : firstName(team.patientName)} can invite up to three.`}
+            />
+          )}
+          {mayInvite('family') && (
+            <InviteButton roster={roster} role="family" label="Invite family member" />
+          )}
+        </Card>
       )}
+      {me && me.memberRole !== 'family' && isOpen && <OpenInvites roster={roster} />}
     </>
   );
 }
