@@ -16,6 +16,7 @@ const programs = {
   },
   Java: {names: ['java'], apt: 'default-jre-headless', brew: '--cask temurin'},
   coturn: {names: ['turnserver'], apt: 'coturn', brew: 'coturn'},
+  OpenSSL: {names: ['openssl'], apt: 'openssl', brew: 'openssl', versionWord: 'version'},
 };
 
 export const findOnPath = (name: string) =>
@@ -25,7 +26,7 @@ export const findOnPath = (name: string) =>
     .find(existsSync);
 
 // macOS has a `java` even with no Java, so being on the path is not enough.
-const runs = (path?: string) => path && spawnSync(path, ['--version']).status === 0;
+const answers = (word: string) => (path?: string) => path && spawnSync(path, [word]).status === 0;
 
 function installCommand({apt, brew}: {apt: string; brew: string}) {
   if (findOnPath('apt-get')) {
@@ -38,8 +39,8 @@ function installCommand({apt, brew}: {apt: string; brew: string}) {
 
 /** The program's path. It is installed first if it is missing and that needs no password. */
 export function requireProgram(name: keyof typeof programs) {
-  const program = programs[name];
-  const find = () => program.names.map(findOnPath).find(runs);
+  const program = {versionWord: '--version', ...programs[name]};
+  const find = () => program.names.map(findOnPath).find(answers(program.versionWord));
   let path = find();
   const install = installCommand(program);
   if (!path && install) {

@@ -23,7 +23,8 @@ function makeCertificate() {
   const [certificate, key] = [resolve('out/relay.crt'), resolve('out/relay.key')];
   const request = 'req -x509 -newkey rsa:2048 -nodes -subj /CN=127.0.0.1'.split(' ');
   mkdirSync('out', {recursive: true});
-  execFileSync('openssl', [...request, '-out', certificate, '-keyout', key], {stdio: 'pipe'});
+  const files = ['-out', certificate, '-keyout', key];
+  execFileSync(requireProgram('OpenSSL'), [...request, ...files], {stdio: 'pipe'});
   return {certificate, key};
 }
 
