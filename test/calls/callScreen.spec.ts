@@ -38,12 +38,17 @@ test('upright and in landscape, tiles do not overlap, and the patient is largest
 }) => {
   const {martin, anita, jo} = await teamOnPhones('jo');
   await holdCall(jo, anita, martin);
+  const timer = async () =>
+    Number((await anita.text(/^Encrypted/).textContent()).slice(-5).replace(':', ''));
+  await expect.poll(timer).toBeGreaterThan(3);
   for (const size of [
     {width: 844, height: 390},
     {width: 390, height: 844},
   ]) {
+    const before = await timer();
     await anita.page.setViewportSize(size);
     await receives(anita, {pictures: 2, voices: 2});
+    expect(await timer(), 'the timer runs on').toBeGreaterThanOrEqual(before);
     for (const control of ['End', 'Mute', 'Camera off', 'Switch camera', 'Yes', 'Again']) {
       await expect(anita.control(control)).toBeInViewport({ratio: 1});
     }

@@ -4,28 +4,28 @@ import {AppText, Button, Icon, Row, Tappable} from '../../components';
 import {LookScope, space} from '../../theme';
 import {stopwatch} from '../../utils/time';
 
-function useSecondsSinceMount() {
-  const [seconds, setSeconds] = useState(0);
+function useSecondsSince(start: number) {
+  const [now, setNow] = useState(Date.now);
   useEffect(() => {
-    const start = Date.now();
-    const clock = setInterval(() => setSeconds(Math.round((Date.now() - start) / 1000)), 1000);
+    const clock = setInterval(() => setNow(Date.now()), 1000);
     return () => clearInterval(clock);
   }, []);
-  return Math.max(0, seconds);
+  return Math.max(0, Math.round((now - start) / 1000));
 }
 
 interface Props {
   title: string;
   headcount: number;
+  joinedAt: number;
   onPrivacy(): void;
   onEnd(): void;
 }
 
-export function CallHeader({title, headcount, onPrivacy, onEnd}: Props) {
+export function CallHeader({title, headcount, joinedAt, onPrivacy, onEnd}: Props) {
   const facts = [
     'Encrypted',
     headcount > 2 && `${headcount} people`,
-    stopwatch(useSecondsSinceMount()),
+    stopwatch(useSecondsSince(joinedAt)),
   ];
   return (
     <Row gap="s" style={styles.header}>

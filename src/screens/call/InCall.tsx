@@ -26,6 +26,7 @@ export function InCall({visit}: {visit: CallVisit}) {
           <CallHeader
             title={visit.target.title}
             headcount={headcount}
+            joinedAt={visit.joinedAt}
             onPrivacy={() => setDialog('privacy')}
             onEnd={askToEnd}
           />

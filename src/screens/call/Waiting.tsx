@@ -2,6 +2,7 @@ import {ScrollView} from 'react-native';
 import {AppText, Heading, ListRow, MemberDisc} from '../../components';
 import type {CallPerson} from '../../services/calls/callPeople';
 import {radius, space, themedStyles} from '../../theme';
+import {LEAST_PICTURE_HEIGHT} from './CallLayout';
 import {standingWords} from './callWords';
 
 export function PersonRow({person, onPress}: {person: CallPerson; onPress?(): void}) {
@@ -38,6 +39,7 @@ export function Waiting({people}: {people: CallPerson[]}) {
 }
 
 const useStyles = themedStyles(({colors}) => ({
-  panel: {flexBasis: 0, minHeight: 200, borderRadius: radius.large, backgroundColor: colors.card},
+  // It grows from this. Inside a scroll view, a phone would ignore flexBasis.
+  panel: {height: LEAST_PICTURE_HEIGHT, borderRadius: radius.large, backgroundColor: colors.card},
   content: {padding: space.l, gap: space.s},
 }));

@@ -26,6 +26,7 @@ export class CallVisit extends Store<Progress> {
   readonly transport: CallTransport;
   readonly hardware: CallHardware;
   readonly room: CallRoom;
+  joinedAt = 0;
   private readonly stops: Stop[];
   private channel?: FirestoreChannel;
   /** Undoes the current try at connecting. */
@@ -71,6 +72,7 @@ export class CallVisit extends Store<Progress> {
       this.transport.join(callId).catch(this.fail);
       this.channel.report('joined');
     }
+    this.joinedAt = Date.now();
     this.update({joined: true});
   };
 
