@@ -17,6 +17,7 @@ export * from './form/ChoiceRow';
 export * from './form/ChoiceTile';
 export * from './form/CodeField';
 export * from './form/DayField';
+export * from './form/DraftNote';
 export * from './form/Labelled';
 export * from './form/SaveButton';
 export * from './form/SearchBox';

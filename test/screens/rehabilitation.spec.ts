@@ -23,6 +23,8 @@ test('a first exercise, logged', async ({phoneOf}) => {
   await phone.text('Well done').waitFor({state: 'hidden'});
   await picture(phone, 'journal-entry', 'How do you feel?');
   await phone.fill({'Your words (optional)': 'Made my own cup of tea.'});
+  await phone.tap('Back', 'Add an entry');
+  await picture(phone, 'journal-entry-draft', 'You did not save this last time');
   await attach(phone, 'Photo', PHOTO);
   await phone.page.route(/:commit/, () => {});
   await phone.tap('Save');

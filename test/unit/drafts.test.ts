@@ -1,6 +1,6 @@
 import {Keyring} from '../../src/services/keys/Keyring';
 import {Drafts} from '../../src/services/offline/Drafts';
-import {mirror} from '../../src/services/offline/mirror';
+import {DRAFTS, mirror} from '../../src/services/offline/mirror';
 import storage from '../support/memoryStorage';
 
 let keyring;
@@ -12,7 +12,7 @@ beforeEach(async () => {
   keyring = await Keyring.open('martin');
   await keyring.addKeyPair();
   drafts = await Drafts.open(keyring);
-  drafts.amend('entry', {values: {text: 'Reached the gate'}});
+  drafts.amend('entry', {teamId: 'team', values: {text: 'Reached the gate'}});
 });
 
 afterEach(() => {
@@ -20,9 +20,11 @@ afterEach(() => {
   return mirror.belongTo(null);
 });
 
-test('a draft gathers its edits, outlives a restart, and is stored sealed', async () => {
+test('a draft gathers its edits, outlives a crash and a restart, and is stored sealed', async () => {
   drafts.amend('entry', {values: {mood: 4}});
   drafts.amend('entry', {attemptId: 'first'});
+  drafts.keepTeams(['team']);
+  await mirror.clear();
   expect(await afterRestart('entry')).toMatchObject({
     values: {text: 'Reached the gate', mood: 4},
     attemptId: 'first',
@@ -32,9 +34,12 @@ test('a draft gathers its edits, outlives a restart, and is stored sealed', asyn
 
 test.each([
   ['it is saved', () => drafts.delete('entry')],
+  ['removal from its team', () => drafts.keepTeams(['another'])],
   ['a sign-out', () => mirror.belongTo(null).then(() => mirror.belongTo('martin'))],
   ['a week', () => jest.spyOn(Date, 'now').mockReturnValue(+new Date() + 7 * 86_400_000)],
 ])('a draft is gone after %s', async (_, happen) => {
   await happen();
   expect(await afterRestart('entry')).toBeUndefined();
+  await mirror.read(DRAFTS);
+  expect([...storage.values.values()].join()).not.toContain('ciphertext');
 });

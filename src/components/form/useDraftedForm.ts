@@ -1,4 +1,4 @@
-import {useEffect} from 'react';
+import {useEffect, useState} from 'react';
 import type {DefaultValues, FieldValues} from 'react-hook-form';
 import {v4 as uuid} from 'uuid';
 import type {z} from 'zod';
@@ -10,18 +10,20 @@ import {useCheckedForm} from './useCheckedForm';
  * the same `attemptId` until it succeeds, so that saving again after a lost reply adds nothing twice.
  */
 export function useDraftedForm<Typed extends FieldValues, Clean>(
-  name: string,
+  {name: formName, teamId}: {name: string; teamId?: string},
   schema: z.ZodType<Clean, Typed>,
   defaultValues: DefaultValues<NoInfer<Typed>>,
   save: (values: Clean, attemptId: string) => Promise<unknown>,
 ) {
   const {drafts} = useAccount();
+  const name = `${formName} ${teamId}`;
+  const [wasDrafted] = useState(drafts.get(name) !== undefined);
   const form = useCheckedForm(
     schema,
     {...defaultValues, ...drafts.get(name)?.values},
     async clean => {
       const attemptId = drafts.get(name)?.attemptId ?? uuid();
-      drafts.amend(name, {attemptId});
+      drafts.amend(name, {teamId, attemptId});
       await save(clean, attemptId);
       drafts.delete(name);
     },
@@ -32,9 +34,9 @@ export function useDraftedForm<Typed extends FieldValues, Clean>(
       subscribe({
         formState: {values: true},
         callback: ({values, name: edited}) =>
-          edited && drafts.amend(name, {values: {[edited]: values[edited]}}),
+          edited && drafts.amend(name, {teamId, values: {[edited]: values[edited]}}),
       }),
-    [drafts, name, subscribe],
+    [drafts, name, teamId, subscribe],
   );
-  return form;
+  return {...form, wasDrafted, discardDraft: () => drafts.delete(name)};
 }

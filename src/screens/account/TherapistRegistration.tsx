@@ -2,6 +2,7 @@ import {disciplineFacts, DISCIPLINES, settingLabels, therapistRegistration} from
 import {
   Button,
   Card,
+  DraftNote,
   NameField,
   Problem,
   Screen,
@@ -21,7 +22,7 @@ export function TherapistRegistration({navigation, route}: RouteProps<'Therapist
   const profile = route.params?.profile;
   const {displayName, role} = useAccount().user;
   const form = useDraftedForm(
-    'registration',
+    {name: 'registration'},
     therapistRegistration,
     {displayName, regBody: 'HCPC', ...profile},
     async clean => {
@@ -54,6 +55,7 @@ export function TherapistRegistration({navigation, route}: RouteProps<'Therapist
   return (
     <LookScope density="compact">
       <Screen header={<SetUpOrBackBar title="Therapist registration" />} actions={actions}>
+        <DraftNote form={form} />
         <Card title="About your practice">
           <NameField control={control} name="displayName" label="Your name" autoComplete="name" />
           {!profile && (

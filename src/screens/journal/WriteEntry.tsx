@@ -10,6 +10,7 @@ import {
   Callout,
   Card,
   ChoiceTile,
+  DraftNote,
   Labelled,
   Row,
   SaveButton,
@@ -42,7 +43,8 @@ function EntryForm({rehab, navigation, route}: RouteProps<'WriteEntry'> & {rehab
   const [choosingPhoto, setChoosingPhoto] = useState(false);
 
   const initial = known ? entryForm.parse(known) : {text: '', photo: null};
-  const form = useDraftedForm(`entry ${entryId}`, entryForm, initial, async written => {
+  const draft = {name: `entry ${entryId}`, teamId};
+  const form = useDraftedForm(draft, entryForm, initial, async written => {
     await saveEntry(account, {...written, id, teamId, date, undone: false}, known);
     toast('Entry saved');
     navigation.goBack();
@@ -59,6 +61,7 @@ function EntryForm({rehab, navigation, route}: RouteProps<'WriteEntry'> & {rehab
       actions={
         <SaveButton form={{...form, problem: form.problem ?? fieldState.error?.message ?? null}} />
       }>
+      <DraftNote form={form} />
       <Card>
         <Labelled label="How do you feel?">
           <Row spread gap="s" role="radiogroup" aria-label="Mood">

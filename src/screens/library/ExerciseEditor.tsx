@@ -13,6 +13,7 @@ import {
   Callout,
   Card,
   ConfirmDialog,
+  DraftNote,
   EmptyBox,
   FileRow,
   FileView,
@@ -108,7 +109,7 @@ export function ExerciseEditor({navigation, route}: RouteProps<'ExerciseEditor'>
 
   const {title = '', instructions = '', attachments = []} = exercise ?? {};
   const form = useDraftedForm(
-    `exercise ${exercise?.id}`,
+    {name: `exercise ${exercise?.id}`},
     exerciseForm,
     {title, instructions, attachments},
     async clean => {
@@ -144,6 +145,7 @@ export function ExerciseEditor({navigation, route}: RouteProps<'ExerciseEditor'>
     <Screen
       header={<BackBar title={exercise ? 'Edit exercise' : 'New exercise'} />}
       actions={actions}>
+      <DraftNote form={form} />
       <Card>
         <TextField control={control} name="title" label="Title" />
         <TextField
@@ -161,7 +163,7 @@ export function ExerciseEditor({navigation, route}: RouteProps<'ExerciseEditor'>
           text={
             patients > 0
               ? `${whoHasIt} They keep it, and its files.`
-              : 'It and its files are deleted for good.'
+              : 'It is deleted for good. So are its files, unless a program still lists it.'
           }
           confirmLabel="Yes, delete"
           onConfirm={remove}

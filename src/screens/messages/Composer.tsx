@@ -38,7 +38,7 @@ export function Composer({
   const readers = account.pins.unblocked(others);
   const [attaching, setAttaching] = useState(false);
   const form = useDraftedForm(
-    `message ${conversation.id}`,
+    {name: `message ${conversation.id}`, teamId: conversation.teamId},
     messageForm,
     blank,
     async ({text, file}): Promise<void> => {

@@ -4,6 +4,7 @@ import {dateOfBirthBoxes, patientDetails} from '@rallykin/core';
 import {
   BackBar,
   Card,
+  DraftNote,
   NameField,
   SaveButton,
   Screen,
@@ -21,12 +22,12 @@ type Details = z.output<typeof patientForm>;
 
 interface Props {
   title: string;
-  draft: string;
+  teamId?: string;
   details?: Details;
   onSave(details: Details, attemptId: string): Promise<void>;
 }
 
-function PatientForm({title, draft, details, onSave}: Props) {
+function PatientForm({title, teamId, details, onSave}: Props) {
   const {
     patientName = '',
     conditionCode = null,
@@ -35,9 +36,10 @@ function PatientForm({title, draft, details, onSave}: Props) {
   } = details ?? {};
   const [year, month, day] = dateOfBirth.split('-');
   const typed = {patientName, conditionCode, conditionTitle, dateOfBirth: {day, month, year}};
-  const form = useDraftedForm(draft, patientForm, typed, onSave);
+  const form = useDraftedForm({name: 'patient', teamId}, patientForm, typed, onSave);
   return (
     <Screen header={<BackBar title={title} />} actions={<SaveButton form={form} />}>
+      <DraftNote form={form} />
       <Card title="Who is the patient?">
         <NameField
           control={form.control}
@@ -59,7 +61,7 @@ export function AddPatient({navigation}: RouteProps<'AddPatient'>) {
     const invite = await addPatient({teamId, ...details});
     navigation.replace('InviteCode', {invite, patientName: details.patientName});
   };
-  return <PatientForm title="New patient" draft="new patient" onSave={save} />;
+  return <PatientForm title="New patient" onSave={save} />;
 }
 
 export function CorrectPatient({navigation, route}: RouteProps<'CorrectPatient'>) {
@@ -69,7 +71,5 @@ export function CorrectPatient({navigation, route}: RouteProps<'CorrectPatient'>
     toast('Details saved');
     navigation.goBack();
   };
-  return (
-    <PatientForm title="Correct details" draft={`patient ${teamId}`} details={team} onSave={save} />
-  );
+  return <PatientForm title="Correct details" teamId={teamId} details={team} onSave={save} />;
 }

@@ -22,7 +22,8 @@ export function Prescribe({navigation, route}: RouteProps<'Prescribe'>) {
         <PrescriptionForm
           rehab={rehab}
           title={title}
-          draft={exerciseId}
+          // A save that landed unconfirmed raises the count, so its draft is not taken up again.
+          draft={`${exerciseId} ${rehab.items.filter(item => item.exerciseId === exerciseId).length}`}
           initial={usualPrescription(rehab.today)}
           onSave={async (dose, attemptId) => {
             const id = ownedId(account.user.id, attemptId);
@@ -47,7 +48,8 @@ export const ChangeItem = ({navigation, route}: RouteProps<'ChangeItem'>) => (
       <PrescriptionForm
         rehab={rehab}
         title={item.title}
-        draft={item.id}
+        // Once it has started, a drafted start date could be neither seen nor saved.
+        draft={`${item.id} ${item.startDate < rehab.today}`}
         initial={prescription.parse(item)}
         onSave={async dose => {
           await reviseItem(item, dose, rehab.today);

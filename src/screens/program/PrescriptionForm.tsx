@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useController, useWatch} from 'react-hook-form';
 import {
   DOSE_LIMITS,
@@ -12,6 +13,7 @@ import {
   Card,
   ChoiceTile,
   DayField,
+  DraftNote,
   Labelled,
   Row,
   SaveButton,
@@ -45,7 +47,8 @@ interface Props {
 export function PrescriptionForm({rehab: {team, today}, title, draft, initial, onSave}: Props) {
   const hasStarted = initial.startDate < today;
   const schema = prescriptionForm(today, hasStarted ? initial.startDate : undefined);
-  const form = useDraftedForm(`${draft} ${team.id} ${today}`, schema, initial, onSave);
+  const [name] = useState(draft);
+  const form = useDraftedForm({name, teamId: team.id}, schema, initial, onSave);
   const {control, setValue} = form;
   const [sets, reps, durationMin] = useWatch({control, name: ['sets', 'reps', 'durationMin']});
   const {field: days, fieldState} = useController({control, name: 'daysOfWeek'});
@@ -63,6 +66,7 @@ export function PrescriptionForm({rehab: {team, today}, title, draft, initial, o
     <Screen
       header={<BackBar title={title} subtitle={`For ${team.patientName}`} />}
       actions={<SaveButton form={form} />}>
+      <DraftNote form={form} />
       <Card>
         <Stepper
           label="Sets"

@@ -17,8 +17,11 @@ import {AcceptInvite, type Offer} from './AcceptInvite';
 
 export function EnterCode({navigation}: RouteProps<'EnterCode'>) {
   const [offer, setOffer] = useState<Offer | null>(null);
-  const form = useDraftedForm('invite code', requests.previewInvite, {code: ''}, async ({code}) =>
-    setOffer({code, ...(await previewInvite(code))}),
+  const form = useDraftedForm(
+    {name: 'invite code'},
+    requests.previewInvite,
+    {code: ''},
+    async ({code}) => setOffer({code, ...(await previewInvite(code))}),
   );
   if (offer) {
     return <AcceptInvite offer={offer} onBack={() => setOffer(null)} />;

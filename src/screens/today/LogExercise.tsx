@@ -14,6 +14,7 @@ import {
   Button,
   Callout,
   Card,
+  DraftNote,
   Heading,
   SaveButton,
   Screen,
@@ -62,7 +63,7 @@ function LogSteps({rehab, item, navigation, route}: Props) {
   const fresh = {setsDone: dose.sets, repsDone: dose.reps, minutesDone: dose.durationMin, note: ''};
 
   const form = useDraftedForm(
-    id,
+    {name: id, teamId},
     logForm,
     known && !known.undone ? logForm.parse(known) : fresh,
     async answers => {
@@ -104,6 +105,7 @@ function LogSteps({rehab, item, navigation, route}: Props) {
       key={asks}
       header={header}
       actions={asks === 'note' ? <SaveButton form={form} /> : next}>
+      {index === 0 && <DraftNote form={form} />}
       <Heading variant="title" centred>
         {question}
       </Heading>

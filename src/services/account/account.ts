@@ -52,6 +52,7 @@ export const liveAccount = (userId: string, media: MediaStore) =>
     return parts.follow(({user, local}) => {
       if (user) {
         unawaited(mirror.keepTeams(Object.keys(user.seats)));
+        local.drafts.keepTeams(Object.keys(user.seats));
         emit({user, ...local});
       } else if (!hasBeenCreated) {
         createAccount(local.keyring).catch(fail);

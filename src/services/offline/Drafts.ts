@@ -1,11 +1,11 @@
 import {unawaited, type Sealed} from '@rallykin/core';
 import type {KeyPairs} from '../keys/KeyPairs';
-import {mirror, type MirrorPlace} from './mirror';
+import {DRAFTS, mirror} from './mirror';
 
-const PLACE: MirrorPlace = ['own', 'drafts'];
 const KEEP_MS = 7 * 24 * 3_600_000;
 
 interface Draft {
+  teamId?: string;
   /** Only the fields that were edited, so that the rest follow the record. */
   values?: object;
   attemptId?: string;
@@ -15,10 +15,11 @@ interface Draft {
 /** What has been typed into forms and not saved. It is sealed, because it includes messages. */
 export class Drafts {
   static async open(keyring: KeyPairs) {
-    const kept = await mirror.read<Sealed & {ownKey: string}>(PLACE);
-    const drafts = ((kept && keyring.unsealOwn(kept, kept.ownKey)) ?? []) as [string, Draft][];
-    const recent = drafts.filter(([, {editedAt}]) => Date.now() - editedAt < KEEP_MS);
-    return new Drafts(keyring, new Map(recent));
+    const kept = await mirror.read<Sealed & {ownKey: string}>(DRAFTS);
+    const entries = (kept && keyring.unsealOwn(kept, kept.ownKey)) as [string, Draft][] | null;
+    const drafts = new Drafts(keyring, new Map(entries));
+    drafts.deleteWhere(({editedAt}) => Date.now() - editedAt >= KEEP_MS);
+    return drafts;
   }
 
   private constructor(
@@ -40,9 +41,17 @@ export class Drafts {
     this.save();
   }
 
+  keepTeams(teamIds: string[]) {
+    this.deleteWhere(({teamId}) => teamId !== undefined && !teamIds.includes(teamId));
+  }
+
+  private deleteWhere(isUnwanted: (draft: Draft) => boolean) {
+    this.byForm.forEach((draft, form) => isUnwanted(draft) && this.delete(form));
+  }
+
   private save() {
     const ownKey = Object.keys(this.keyring.get()).pop()!;
     const sealed = this.byForm.size > 0 && this.keyring.sealOwn([...this.byForm], ownKey);
-    unawaited(mirror.write(PLACE, sealed ? {v: 1, ownKey, ...sealed} : null));
+    unawaited(mirror.write(DRAFTS, sealed ? {v: 1, ownKey, ...sealed} : null));
   }
 }

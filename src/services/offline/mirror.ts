@@ -4,6 +4,9 @@ import {takingTurns} from '@rallykin/core';
 /** A team's id, "own", or "lists" for those that span teams; and a name within it. */
 export type MirrorPlace = [scope: string, name: string];
 
+/** The one place that the server cannot fill again. */
+export const DRAFTS: MirrorPlace = ['own', 'drafts'];
+
 const ROOT = 'rallykin/v1/mirror/';
 const OWNER = 'rallykin/v1/mirrorOwner';
 // At most 600 kB as UTF-8. Android cannot read back a value near 2 MB.
@@ -54,7 +57,7 @@ class Mirror {
     }
   }
 
-  clear = () => this.inTurn(() => this.sweep(() => false));
+  clear = () => this.inTurn(() => this.sweep(key => key.startsWith(this.keyOf(DRAFTS))));
 
   /** Undefined if there is none. A damaged one is as good as none: the server has the truth. */
   read<T>(place: MirrorPlace): Promise<T | undefined> {
