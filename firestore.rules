@@ -251,6 +251,11 @@ service cloud.firestore {
             && isToday(after.effectiveFrom);
       }
 
+      function lastDayOf(item) {
+        let endDate = item.endDate == null ? '9999-12-31' : item.endDate;
+        return item.status == 'ended' || endDate < item.effectiveFrom ? item.effectiveFrom : endDate;
+      }
+
       function isValidItem(item) {
         return hasExactly([
             'v', 'id', 'teamId', 'exerciseId', 'therapistId', 'discipline', 'title', 'instructions',
@@ -272,7 +277,7 @@ service cloud.firestore {
           && isDay(item.startDate)
           && (item.endDate == null || (isDay(item.endDate) && item.endDate >= item.startDate))
           && item.status in ['active', 'paused', 'ended']
-          && item.endedOn == (item.status == 'ended' ? item.effectiveFrom : '9999-12-31')
+          && item.endedOn == lastDayOf(item)
           && item.updatedAt == request.time
           && (item.attachments == [] || keeps('attachments') || isWrappedForTodaysTeam());
       }

@@ -1,7 +1,7 @@
 import {
   logId,
   MONDAY_FIRST,
-  NOT_ENDED,
+  withEndedOn,
   type Exercise,
   type ExerciseLog,
   type JournalEntry,
@@ -30,7 +30,7 @@ export function itemOf(
   startDate: string,
   fields: Partial<ProgramItem> = {},
 ): ProgramItem {
-  return {
+  return withEndedOn({
     ...content,
     id: ownedId(therapistId),
     teamId,
@@ -47,9 +47,8 @@ export function itemOf(
     status: 'active',
     effectiveFrom: startDate,
     earlier: [],
-    endedOn: NOT_ENDED,
     ...fields,
-  };
+  });
 }
 
 function writtenOn(teamId: string, date: string) {

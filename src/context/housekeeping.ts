@@ -38,7 +38,8 @@ export function Housekeeping() {
 export function useFilesKeptOffline(rehab?: Rehab) {
   const {vault} = useAccount();
   const online = useOnline();
-  const running = rehab?.items.filter(({status}) => status === 'active') ?? [];
+  const running =
+    rehab?.items.filter(({status, endedOn}) => status === 'active' && endedOn >= rehab.today) ?? [];
   const wanted = JSON.stringify(running.flatMap(({attachments}) => attachments));
   useEffect(() => {
     const signal = {aborted: !online};

@@ -1,5 +1,5 @@
 import {format, isThisYear, isToday, isYesterday} from 'date-fns';
-import {counted} from '@rallykin/core';
+import {addDays, counted} from '@rallykin/core';
 
 export const clockTime = (instant: number) => format(instant, 'HH:mm');
 
@@ -45,6 +45,10 @@ export function greetingAt(instant: number) {
   }
   return hour < 18 ? 'Good afternoon' : 'Good evening';
 }
+
+/** Right to within a day in every zone, for a query that spans teams. */
+export const aboutDaysAgo = (count: number) =>
+  addDays(new Date().toISOString().slice(0, 10), -count);
 
 export const phoneTimeZone = () =>
   Intl.DateTimeFormat().resolvedOptions().timeZone || format(Date.now(), 'xxx');

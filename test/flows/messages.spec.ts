@@ -98,6 +98,21 @@ test('two who send at once, sealed for members who have just changed, are both r
   expect(await storedIn(`conversations/${team.teamId}/messages`)).toHaveLength(4);
 });
 
+test('a reconnect loses no read that was under way', async ({phoneOf}) => {
+  const {anita, martin, teamId} = await newTeam();
+  await say(anita, teamId, 'See you at ten');
+  const phone = await phoneOf(martin);
+  let keyReads = 0;
+  await phone.page.route(/Firestore\/Listen/, route => {
+    const isFirstKeyRead = route.request().postData()?.includes('%2Fkeys%2F') && ++keyReads === 1;
+    return isFirstKeyRead || route.continue();
+  });
+  await phone.tap('Messages');
+  await expect.poll(() => keyReads).toBe(1);
+  await phone.leaveAndReturn();
+  await sees(phone, 'See you at ten');
+});
+
 test('a changed, moved or cut-short message is unreadable, and breaks nothing else', async ({
   phoneOf,
 }) => {

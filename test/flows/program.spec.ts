@@ -87,6 +87,54 @@ test('each change to the program reaches the patient and family as one notice', 
   await expect(anita.page.getByTestId(`change:${today()}`).first()).toBeVisible();
 });
 
+test('an item that finished long ago is not read, and a recent one can be extended', async ({
+  phoneOf,
+}) => {
+  const team = await newTeam();
+  await prescribed(team, {daysAgo: 20, endDate: addDays(today(), -5)});
+  await prescribed(team, {title: 'Long over', daysAgo: 200, endDate: addDays(today(), -90)});
+  const anita = await phoneOf(team.anita);
+  await anita.tap(/^Martin/);
+  await sees(anita, /^Finished/);
+  await seesNo(anita, 'Long over');
+  await anita.tap(/^Sit to stand/, 'Change', /^End: /);
+  await anita.fill({Date: addDays(today(), 30)});
+  await anita.tap('Save');
+  await sees(anita, /^Until/);
+});
+
+test('a draft says that it is unsaved and can be discarded; one that was saved unconfirmed is not reused', async ({
+  phoneOf,
+}) => {
+  const team = await newTeam();
+  await prescribed(team);
+  const items = () => storedIn('programItems', 'teamId', '==', team.teamId);
+  const anita = await phoneOf(team.anita);
+  await anita.tap('Library', /^Sit to stand/);
+  await anita.fill({Title: 'A slip'});
+  await anita.tap('Back', /^Sit to stand/);
+  await sees(anita, 'You did not save this last time');
+  await anita.tap('Discard', 'Yes, discard');
+  await expect(anita.field('Title')).toHaveValue('Sit to stand');
+  await seesNo(anita, 'You did not save this last time');
+
+  await anita.tap('Back', 'Patients', /^Martin/, 'Add exercise', /^Sit to stand/);
+  // The phone dies once it has noted the attempt, before it can note the success.
+  await anita.page.evaluate(() => {
+    const {setItem} = Storage.prototype;
+    Storage.prototype.setItem = function (key, value) {
+      return (key.includes('/drafts') && value === 'null') || setItem.call(this, key, value);
+    };
+  });
+  await anita.tap('Save');
+  await sees(anita, 'Added to the program');
+  await anita.start();
+  await anita.tap(/^Martin/);
+  await expect(anita.control(/^Sit to stand/)).toHaveCount(2);
+  await anita.tap('Add exercise', /^Sit to stand/, 'Save');
+  await expect.poll(items).toHaveLength(3);
+});
+
 test('a sixth attachment is refused; deleting an exercise keeps only the files that an item uses', async ({
   teamOnPhones,
 }) => {

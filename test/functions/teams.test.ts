@@ -1,9 +1,10 @@
 import {randomUUID} from 'node:crypto';
 import {doc, updateDoc} from 'firebase/firestore/lite';
+import {addDays} from '@rallykin/core';
 import {addPatient, bringIn, invite, redeem} from '../../dev/seed/teams';
 import {admin, ago, stored, storedIn} from '../support/admin';
 import {addToTeam, newPerson, newTeam, newTherapist} from '../support/people';
-import {prescribed} from '../support/program';
+import {prescribed, today} from '../support/program';
 import {eventually, outcomeOf} from '../support/refusals';
 
 const remove = (remover, {teamId}, {id}, endItems) =>
@@ -143,12 +144,15 @@ test('removal takes away the seat, conversations, live call, relay and open code
 
 test('a leaver’s items end or pass to a successor, whom the patient may invite', async () => {
   const team = await newTeam('daniel');
-  const [running, ended] = [
-    await prescribed(team),
+  const lastWeek = addDays(today(), -7);
+  const [running, ended, finished] = [
+    await prescribed(team, {endDate: addDays(today(), 7)}),
     await prescribed(team, {by: team.daniel, discipline: 'slt'}),
+    await prescribed(team, {by: team.daniel, discipline: 'slt', daysAgo: 9, endDate: lastWeek}),
   ];
   await remove(team.daniel, team, team.daniel, true);
   await remove(team.anita, team, team.anita);
+  expect(await stored(`programItems/${finished.id}`)).toMatchObject({endedOn: lastWeek});
   expect(await stored(`programItems/${ended.id}`)).toMatchObject({
     status: 'ended',
     therapistId: null,

@@ -29,9 +29,12 @@ export class TcpProxy {
     this.held = null;
   }
 
-  /** As when a router forgets them: nothing more arrives, and nobody is told. */
+  /** As when a router forgets them: nothing more arrives, and a phone finds out only if it sends. */
   deafenOpenConnections() {
-    this.sockets.forEach(socket => socket.removeAllListeners('data'));
+    for (const socket of this.sockets) {
+      socket.removeAllListeners('data').removeAllListeners('close');
+      socket.on('data', () => socket.localPort === this.port && socket.resetAndDestroy());
+    }
   }
 
   close() {

@@ -5,7 +5,9 @@ async function isInUse(storageKey: string) {
   const uses = await Promise.all(
     [
       exercises.where('fileKeys', 'array-contains', storageKey),
-      programItems.where('fileKeys', 'array-contains', storageKey),
+      programItems
+        .where('fileKeys', 'array-contains', storageKey)
+        .where('status', 'in', ['active', 'paused']),
       journalEntries.where('photo.storageKey', '==', storageKey),
     ].map(users => users.limit(1).get()),
   );

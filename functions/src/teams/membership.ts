@@ -72,7 +72,7 @@ export async function unseat(
       conversations.where('teamId', '==', team.id).where('memberIds', 'array-contains-any', going),
     ),
     news.kind === 'patientLeft'
-      ? readCurrentItems(tx, team.id)
+      ? readCurrentItems(tx, team)
       : readItemsOf(tx, team.id, news.userId),
   ]);
 

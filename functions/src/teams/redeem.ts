@@ -61,7 +61,7 @@ export const redeemInvite = callable('redeemInvite', ({code, displayName, timeZo
     }
     const {team, seat} = await checkInvite(tx, invite, account);
     const group = (await readOne(tx, conversations.doc(teamId)))!;
-    const items = seat.discipline ? await readCurrentItems(tx, teamId) : [];
+    const items = seat.discipline ? await readCurrentItems(tx, team) : [];
     const patient = seat.role === 'patient' && {
       patientUserId: uid,
       patientJoinedAt: Date.now(),

@@ -59,7 +59,7 @@ export type Revision = z.infer<typeof revision>;
 export const schedule = revision.extend({id: recordId, earlier: z.array(revision)});
 export type Schedule = z.infer<typeof schedule>;
 
-/** `endedOn` of an item that has not been removed. It sorts after every real day. */
+/** `endedOn` of an item or team with no end in sight. It sorts after every real day. */
 export const NOT_ENDED = '9999-12-31';
 
 export const programItem = schedule.extend({
@@ -73,7 +73,7 @@ export const programItem = schedule.extend({
   ...exercise.pick({title: true, instructions: true, attachments: true, fileKeys: true}).shape,
   /** The team's epoch when the attachments were wrapped. */
   keyEpoch: z.int(),
-  /** Lets a query leave out items that were removed long ago. */
+  /** Lets a query leave out items that finished, or were removed, long ago. */
   endedOn: calendarDay,
   updatedAt: instant,
 });

@@ -17,6 +17,12 @@ export function isDue(item: Schedule, day: string) {
   );
 }
 
+export function withEndedOn<Item extends Revision>(item: Item) {
+  const endDate = item.endDate ?? NOT_ENDED;
+  const isOver = item.status === 'ended' || endDate < item.effectiveFrom;
+  return {...item, endedOn: isOver ? item.effectiveFrom : endDate};
+}
+
 /** A change acts from today. The days before keep the revision that they had. */
 export function revise<Item extends Schedule>(
   item: Item,
@@ -26,8 +32,7 @@ export function revise<Item extends Schedule>(
   const isNewDay = item.effectiveFrom < today;
   const effectiveFrom = isNewDay ? today : item.effectiveFrom;
   const earlier = isNewDay ? [...item.earlier, revision.parse(item)] : item.earlier;
-  const revised = {...item, ...changes, effectiveFrom, earlier};
-  return {...revised, endedOn: revised.status === 'ended' ? effectiveFrom : NOT_ENDED};
+  return withEndedOn({...item, ...changes, effectiveFrom, earlier});
 }
 
 /** The first day after today with anything due. */

@@ -15,7 +15,7 @@ import {
   SeatBadge,
 } from '../../components';
 import {useAccount} from '../../context/Account';
-import {useLive} from '../../context/hooks';
+import {useLive, useOnline} from '../../context/hooks';
 import {useCurrentTeam} from '../../context/Team';
 import {liveTherapistProfile} from '../../services/account/account';
 import {OpenCallCards} from '../call/OpenCallCards';
@@ -26,6 +26,7 @@ import {useCaseload} from './useCaseload';
 export function Patients() {
   const navigation = useNavigation();
   const {user} = useAccount();
+  const online = useOnline();
   const {personalTeamIds} = useCurrentTeam();
   const profile = useLive(liveTherapistProfile(user.id)).value;
   const {teams, caseload, summaries, loggedToday, now, earlier} = useCaseload();
@@ -54,7 +55,8 @@ export function Patients() {
             label={`Show ${counted(earlier.count, 'earlier patient')}`}
             icon="archive"
             kind="onBrandOutlined"
-            busy={earlier.busy}
+            disabled={!online}
+            busy={online && earlier.busy}
             onPress={earlier.show}
           />
         )
@@ -90,7 +92,7 @@ export function Patients() {
           {search ? (
             <EmptyBox
               icon="search"
-              title="No patient has that name"
+              title={`No ${earlier.count > 0 ? 'current ' : ''}patient has that name`}
               text="Check the spelling, or clear the search."
             />
           ) : (

@@ -105,7 +105,7 @@ function ItemDetails({rehab, item, openedFor}: Props) {
           <Badge key={note} icon="information-circle" tint="warning" label={note} />
         ))}
         {item.instructions !== '' && <AppText>{item.instructions}</AppText>}
-        <TeamFiles teamId={team.id} attachments={item.attachments} />
+        {item.status !== 'ended' && <TeamFiles teamId={team.id} attachments={item.attachments} />}
       </Card>
       {recentLogs.map(log => (
         <LogCard key={log.id} rehab={rehab} log={log} />

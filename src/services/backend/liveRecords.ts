@@ -1,11 +1,4 @@
-import {
-  getDocsFromServer,
-  onSnapshot,
-  query,
-  where,
-  type DocumentReference,
-  type Query,
-} from 'firebase/firestore';
+import {onSnapshot, query, where, type DocumentReference, type Query} from 'firebase/firestore';
 import {unawaited} from '@rallykin/core';
 import {mirror, type MirrorPlace} from '../offline/mirror';
 import {recordsAt} from './firebase';
@@ -107,6 +100,3 @@ export const hopefulRecords = <T>(key: string, records: Query<T>, place?: Mirror
 /** The records of a collection that list this person among their members. */
 export const recordsListing = <T>(path: string, userId: string) =>
   query(recordsAt<T>(path), where('memberIds', 'array-contains', userId));
-
-export const readFresh = async <T>(records: Query<T>) =>
-  (await getDocsFromServer(records)).docs.map(found => found.data());

@@ -1,6 +1,6 @@
-import {getDocFromServer} from 'firebase/firestore';
 import {unawaited, type KeyEnvelope} from '@rallykin/core';
 import {recordAt} from '../backend/firebase';
+import {readOneFresh} from '../backend/freshReads';
 import {wasDenied} from '../backend/problems';
 import {openEnvelope, type KeyOwner} from '../keys/envelopes';
 import type {KeyPairs} from '../keys/KeyPairs';
@@ -62,7 +62,7 @@ export class SenderKeys {
   }
 
   private async download(name: KeyName, place: MirrorPlace) {
-    const found = await getDocFromServer(this.recordOf(name)).catch(error =>
+    const found = await readOneFresh(this.recordOf(name)).catch(error =>
       wasDenied(error) ? null : Promise.reject(error),
     );
     const envelope = found?.data();

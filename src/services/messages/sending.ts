@@ -1,9 +1,10 @@
-import {getDocFromServer, serverTimestamp, writeBatch} from 'firebase/firestore';
+import {serverTimestamp, writeBatch} from 'firebase/firestore';
 import {z} from 'zod';
 import type {Conversation, FileSecret, Message, MessageBody, Sealed} from '@rallykin/core';
 import {ownedId} from '../../utils/ids';
 import type {Account} from '../account/account';
 import {backend, recordAt} from '../backend/firebase';
+import {readOneFresh} from '../backend/freshReads';
 import {Refusal} from '../backend/problems';
 import {unwrapFile, wrapForOwner} from '../files/attachments';
 import {shareFile} from '../files/fileRecords';
@@ -69,7 +70,7 @@ export async function deliverMessage(account: Account, job: Job<OutgoingMessage>
   }
 
   const sealAndWrite = async () => {
-    const {epoch, memberIds} = (await getDocFromServer(conversationRecord(conversationId))).data()!;
+    const {epoch, memberIds} = (await readOneFresh(conversationRecord(conversationId))).data()!;
     const {members} = await readRoster(teamId);
     const recipients = account.pins.unblocked(
       members.filter(({userId}) => memberIds.includes(userId)),

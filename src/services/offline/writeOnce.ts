@@ -1,4 +1,5 @@
-import {getDocFromServer, type DocumentReference} from 'firebase/firestore';
+import type {DocumentReference} from 'firebase/firestore';
+import {readOneFresh} from '../backend/freshReads';
 import {wasDenied} from '../backend/problems';
 
 const MOST_TRIES = 4;
@@ -23,7 +24,7 @@ export async function writeOnce<T>(
       }
     }
     // A record that does not exist cannot be read either.
-    const found = await getDocFromServer(ref).catch(error =>
+    const found = await readOneFresh(ref).catch(error =>
       wasDenied(error) ? null : Promise.reject(error),
     );
     if (found?.exists() && !found.metadata.hasPendingWrites && isDone(found.data())) {

@@ -2,16 +2,18 @@ import {query, serverTimestamp, setDoc, where, writeBatch} from 'firebase/firest
 import {
   addDays,
   JOURNAL_DAYS,
-  NOT_ENDED,
   revise,
+  withEndedOn,
   type Exercise,
   type Prescription,
   type ProgramItem,
   type Revision,
 } from '@rallykin/core';
+import {aboutDaysAgo} from '../../utils/time';
 import type {Account} from '../account/account';
 import {backend, recordAt, recordsAt} from '../backend/firebase';
-import {liveRecords, readFresh} from '../backend/liveRecords';
+import {readFresh} from '../backend/freshReads';
+import {liveRecords} from '../backend/liveRecords';
 import {confirmed} from '../backend/network';
 import {PlainProblem, wasDenied} from '../backend/problems';
 import {shareWithTeam} from '../files/teamFiles';
@@ -20,7 +22,7 @@ import {writeOnce} from '../offline/writeOnce';
 const allItems = () => recordsAt<ProgramItem>('programItems');
 const itemRecord = (id: string) => recordAt<ProgramItem>(`programItems/${id}`);
 
-/** Current items, and those removed recently enough to appear in the journal. */
+/** Current items, and those that ended recently enough to appear in the journal. */
 export const liveItems = (teamId: string, lastDay: string) =>
   liveRecords(
     `items/${teamId}/${lastDay}`,
@@ -37,7 +39,8 @@ const ownItemsOf = ({id, ownerTherapistId}: Pick<Exercise, 'id' | 'ownerTherapis
     allItems(),
     where('therapistId', '==', ownerTherapistId),
     where('exerciseId', '==', id),
-    where('endedOn', '==', NOT_ENDED),
+    where('status', 'in', ['active', 'paused']),
+    where('endedOn', '>=', aboutDaysAgo(1)),
   );
 
 export const liveItemsOf = (exercise: Exercise) =>
@@ -69,17 +72,14 @@ export function prescribe(account: Account, exercise: Exercise, item: NewItem, t
     const batch = writeBatch(backend().db);
     batch.set(itemRecord(item.id), {
       v: 1,
-      ...item,
+      ...withEndedOn({...item, status: 'active' as const, effectiveFrom: today}),
       ...copyOf(exercise),
       ...(await shareWithTeam(batch, account, item.teamId, exercise.attachments)),
       updatedAt: serverTimestamp(),
       exerciseId: exercise.id,
       therapistId,
       discipline: seats[item.teamId]!.discipline!,
-      status: 'active',
-      effectiveFrom: today,
       earlier: [],
-      endedOn: NOT_ENDED,
     });
     await batch.commit();
   };

@@ -1,17 +1,11 @@
-import {getDocFromServer, query, where} from 'firebase/firestore';
-import {
-  addDays,
-  type RequestOf,
-  type Roster,
-  type Team,
-  type TeamMember,
-  type TeamSummary,
-} from '@rallykin/core';
-import {phoneTimeZone} from '../../utils/time';
+import {query, where} from 'firebase/firestore';
+import type {RequestOf, Roster, Team, TeamMember, TeamSummary} from '@rallykin/core';
+import {aboutDaysAgo, phoneTimeZone} from '../../utils/time';
 import {askServer} from '../backend/askServer';
 import {recordAt, recordsAt} from '../backend/firebase';
+import {readFresh, readOneFresh} from '../backend/freshReads';
 import {Live} from '../backend/Live';
-import {liveMemberRecord, liveRecords, readFresh, recordsListing} from '../backend/liveRecords';
+import {liveMemberRecord, liveRecords, recordsListing} from '../backend/liveRecords';
 import {reconnectFirestore} from '../backend/network';
 import {wasDenied} from '../backend/problems';
 
@@ -28,7 +22,7 @@ const DAYS_LISTED_AFTER_CLOSING = 30;
 
 /** Those that are open or closed lately, so that a long career costs no more than a short one. */
 export function liveTeams(userId: string) {
-  const since = addDays(new Date().toISOString().slice(0, 10), -DAYS_LISTED_AFTER_CLOSING);
+  const since = aboutDaysAgo(DAYS_LISTED_AFTER_CLOSING);
   const current = query(recordsListing<Team>('teams', userId), where('endedOn', '>=', since));
   return liveRecords(`teams of ${userId}`, current, ['lists', 'teams']);
 }
@@ -62,7 +56,7 @@ export const liveRoster = (teamId: string) =>
 /** From the server, never the mirror: keys are wrapped to whoever is in it. */
 export async function readRoster(teamId: string): Promise<Roster> {
   // The team first. If members change in between, its old epoch gets the write refused.
-  const team = (await getDocFromServer(teamRecord(teamId))).data()!;
+  const team = (await readOneFresh(teamRecord(teamId))).data()!;
   return {team, members: await readFresh(activeMembers(teamId))};
 }
 

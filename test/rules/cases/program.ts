@@ -43,8 +43,10 @@ setsOnlyFlawless('add to programItems', THERAPISTS, newItem, [
   {daysOfWeek: [7]},
   {startDate: LAST_WEEK},
   {startDate: LAST_WEEK, effectiveFrom: LAST_WEEK},
-  {endDate: LAST_WEEK},
-  {endDate: '2999-02-30'},
+  {endDate: LAST_WEEK, endedOn: TODAY},
+  {endDate: '2999-02-30', endedOn: '2999-02-30'},
+  {endDate: '2999-02-20'},
+  {endedOn: TODAY},
   {status: 'done'},
 ]);
 sets('take another’s id in programItems', ['slt'], me => newItem(me, 'slt_new'));
