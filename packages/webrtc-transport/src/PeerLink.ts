@@ -196,6 +196,10 @@ export class PeerLink {
   }
 
   private hear(state?: PeerState) {
+    // Opening again sends a small key frame at once. The far end would wait seconds to ask for one.
+    if (this.health.status === 'reconnecting') {
+      this.videoFlowedMs = undefined;
+    }
     this.bytesReceived = undefined;
     this.health.heard();
     if (state) {
