@@ -2,6 +2,9 @@ import {rmSync} from 'node:fs';
 import {Advice, command, run, runTool, untilInterrupted} from '../tools/command';
 import {needBackend, needPhones} from '../tools/testServers';
 
+// Java's optimising compiler would take half of a short-lived emulator's processor time.
+process.env.JAVA_TOOL_OPTIONS ??= '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
+
 const runCommand = (...words: string[]) => run(process.execPath, ['dev/run.mjs', ...words]);
 
 const inJest = (part: string, options: string[]) =>
