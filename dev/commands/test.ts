@@ -50,6 +50,7 @@ const parts: Record<string, (options: string[]) => Promise<unknown>> = {
 const RUN_ALONE = ['calls', 'screens'];
 
 async function runEveryPart() {
+  process.env.BROWSER_RETRIES ??= '1';
   const failed: string[] = [];
   for (const [name, part] of Object.entries(parts)) {
     const start = Date.now();
