@@ -18,7 +18,10 @@ function countResources() {
   };
   window.resources = () => ({
     timers: intervals.size,
-    listeners: window.device.events.eventsListenedFor().filter(event => event !== 'settings'),
+    listeners: window.device.events
+      .eventsListenedFor()
+      .filter(event => event !== 'settings')
+      .sort(),
   });
 }
 
